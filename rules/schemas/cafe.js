@@ -1,0 +1,44 @@
+import parsePhoneNumber from 'libphonenumber-js/min';
+import { z } from 'zod';
+import { PAYMENT_OPTIONS } from '../cafes.js';
+import { WEEKDAYS } from '../hours.js';
+import { latitudeField, lineOfText, longitudeField } from './fields.js';
+import { PROBLEMS } from './problems.js';
+
+const MAX_SPANS_A_DAY = 4;
+
+const clockTimeField = z.string(PROBLEMS.clockTime).regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+
+export const hoursSchema = z.partialRecord(
+  z.enum(WEEKDAYS),
+  z.array(z.tuple([clockTimeField, clockTimeField])).max(MAX_SPANS_A_DAY),
+);
+
+/** A number as people write it in, E.164 out. */
+export const phoneField = z
+  .string(PROBLEMS.phone)
+  .max(40)
+  .transform((text, context) => {
+    const phone = parsePhoneNumber(text.trim(), { defaultCountry: 'TR', extract: false });
+    if (phone?.isPossible()) return phone.number;
+    context.addIssue(PROBLEMS.phone);
+    return z.NEVER;
+  });
+
+export const cafeSchema = z.object({
+  name: lineOfText(80),
+  address: lineOfText(200),
+  lat: latitudeField,
+  lon: longitudeField,
+  phone: phoneField,
+  paymentOptions: z
+    .array(z.enum(PAYMENT_OPTIONS), PROBLEMS.paymentOptions)
+    .min(1)
+    .transform((chosen) => PAYMENT_OPTIONS.filter((option) => chosen.includes(option))),
+  hours: hoursSchema.nullish(),
+  // Only our own photos: another host's picture would tell that host who is looking.
+  photoUrl: z
+    .string()
+    .regex(/^\/photos\/[\w-]{1,64}$/)
+    .nullish(),
+});

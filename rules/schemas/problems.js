@@ -1,0 +1,20 @@
+/** What a schema says of a bad field. The app translates a message by its key here. */
+export const PROBLEMS = {
+  required: 'This is required',
+  tooLong: 'This is too long',
+  controlCharacters: 'This has characters that cannot be shown',
+  email: 'Enter an e-mail address, such as name@example.com',
+  id: 'Use up to 64 letters, digits, hyphens and underscores',
+  time: 'Enter a date and time with its zone, such as 2027-01-01T09:00:00Z',
+  latitude: 'Enter a latitude from -90 to 90',
+  longitude: 'Enter a longitude from -180 to 180',
+  phone: 'Enter a phone number, such as 0216 345 00 00',
+  paymentOptions: 'Choose at least one way to pay',
+  clockTime: 'Enter a time such as 08:30',
+  price: 'Enter a price above zero',
+  priceTooHigh: 'Enter a price of at most ₺100,000',
+  dealNotLower: 'The deal price must be below the original price',
+  totalUses: 'Enter a whole number from 1 to 10,000',
+  perUserLimit: 'Enter a whole number from 1 to 10',
+  endsBeforeStart: 'The end must be after the start',
+};

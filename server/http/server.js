@@ -1,0 +1,75 @@
+import { constants as zlib } from 'node:zlib';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { Refusal } from '../../rules/refusals/index.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
+import { replyWithError } from './errors.js';
+
+const MAX_BODY_BYTES = 32 * 1024;
+const REQUEST_TIMEOUT_MS = 120 * SECOND;
+
+const OWN_HOST_ONLY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // The QR scanner is WebAssembly.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    // react-native-web writes its styles at run time.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'data:', 'blob:'],
+    workerSrc: ["'self'", 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+// A driver's error can carry the row that it refused, so only these parts are logged.
+const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
+
+/** Fastify with the limits, headers and error replies that every route shares. */
+export async function createHttpServer(config, { logStream = process.stderr } = {}) {
+  const app = Fastify({
+    // Requests are logged at 'info', with their URLs, so the level must stay above it.
+    logger: { level: 'warn', stream: logStream, serializers: { err: describeError } },
+    trustProxy: config.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+
+  // Clients often send a JSON content type on a call that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: OWN_HOST_ONLY,
+    // Sign-in providers answer through a pop-up window.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  });
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE,
+    errorResponseBuilder: () => new Refusal('rate_limited'),
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1 },
+  });
+  return app;
+}

@@ -1,0 +1,56 @@
+import { MINUTE } from '../../rules/time.js';
+import { changeReaderFor } from './changes.js';
+
+const KEEP_CHANGES_MS = 10 * MINUTE;
+// Well inside the time that rows are kept, which leaves room for clocks that differ.
+const MAX_SILENCE_MS = KEEP_CHANGES_MS / 2;
+
+/** What listeners get in place of rows that may have been pruned. */
+const EVERYTHING = [{ kind: 'catalogue' }, { kind: 'map' }, { kind: 'everyone' }];
+
+/** Hands committed change rows, from any process, to this process's listeners. */
+export class ChangeFeed {
+  #db;
+  #reader;
+  #cursor;
+  #polledAt;
+  #listeners = [];
+
+  constructor(db) {
+    this.#db = db;
+    this.#reader = changeReaderFor(db.engine);
+  }
+
+  /** Call before listeners load their state, so that no write falls between the two. */
+  async start() {
+    this.#cursor = await this.#reader.start(this.#db.read);
+    this.#polledAt = Date.now();
+  }
+
+  /** `listener(changes)` may hear of a change again if another listener failed. */
+  subscribe(listener) {
+    this.#listeners.push(listener);
+  }
+
+  /** Resolves to whether anything changed. */
+  async poll() {
+    const startedAt = Date.now();
+    const news = await this.#reader.since(this.#db.read, this.#cursor);
+    const changes = startedAt - this.#polledAt > MAX_SILENCE_MS ? EVERYTHING : news.changes;
+    if (changes.length > 0) {
+      for (const listener of this.#listeners) await listener(changes);
+    }
+    this.#cursor = news.cursor;
+    this.#polledAt = startedAt;
+    return changes.length > 0;
+  }
+
+  prune() {
+    return this.#db.write((tx) =>
+      tx
+        .deleteFrom('changes')
+        .where('writtenAt', '<', Date.now() - KEEP_CHANGES_MS)
+        .execute(),
+    );
+  }
+}
