@@ -1,0 +1,58 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { isVisible } from '../../rules/offers.js';
+import { DAY } from '../../rules/time.js';
+import { recordChange } from '../live/changes.js';
+
+const MAX_PUSHES_A_DAY = 3;
+const FOLLOWERS_PER_BATCH = 1000;
+
+/** A write that changes nothing holds the café until commit, so two of its offers never count pushes at once. */
+const lockCafe = (tx, cafeId) =>
+  tx
+    .updateTable('cafes')
+    .set({ status: sql.ref('status') })
+    .where('id', '=', cafeId)
+    .returning('status')
+    .executeTakeFirstOrThrow();
+
+/** Records the pushes of one batch of followers, and resolves to the last one's id: null if none was left. */
+async function pushToFollowersAfter(tx, offer, afterUserId, now) {
+  const { rows } = await sql`
+    select max("userId") as "lastUserId" from (
+      select "userId" from favourites
+      where "cafeId" = ${offer.cafeId} and "userId" > ${afterUserId}
+      order by "userId" limit ${sql.lit(FOLLOWERS_PER_BATCH)}
+    ) as batch`.execute(tx);
+  const [{ lastUserId }] = rows;
+  await sql`
+    insert into pushes ("userId", "cafeId", "offerId", "createdAt")
+    select follower."userId", follower."cafeId", ${offer.id}, ${now}
+    from favourites as follower
+    where follower."cafeId" = ${offer.cafeId}
+      and follower."userId" > ${afterUserId} and follower."userId" <= ${lastUserId}
+      and (select "notifyEnabled" from users where users.id = follower."userId") = 1
+      and (
+        select count(*) from pushes
+        where pushes."userId" = follower."userId" and pushes."cafeId" = follower."cafeId"
+          and pushes."createdAt" > ${now - DAY}
+      ) < ${MAX_PUSHES_A_DAY}`.execute(tx);
+  return lastUserId;
+}
+
+/** If the offer has just become visible for the first time, records a push for each follower who is due one. */
+export async function announceOffer(tx, offer, now) {
+  if (offer.announcedAt != null || !isVisible(offer, await lockCafe(tx, offer.cafeId), now)) return;
+  const isFirst = await tx
+    .updateTable('offers')
+    .set({ announcedAt: now })
+    .where('id', '=', offer.id)
+    .where('announcedAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  if (!isFirst) return;
+
+  let lastUserId = '';
+  while ((lastUserId = await pushToFollowersAfter(tx, offer, lastUserId, now))) await yieldToRequests();
+  await recordChange(tx, 'push', offer.id);
+}
