@@ -27,3 +27,6 @@ export const toPublicCafe = (row) => ({
   photoUrl: row.photoUrl,
   ...(row.status === 'suspended' && { status: row.status }),
 });
+
+/** What the owner sees of their own café. */
+export const toOwnCafe = (row) => ({ ...toPublicCafe(row), phone: row.phone, status: row.status });

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { isoTime } from '../../rules/schemas/replies.js';
+import { toIso } from '../../rules/time.js';
+
+export const PRODUCT_ID = 'monthly';
+
+export const subscriptionSchema = z.object({
+  active: z.boolean(),
+  productId: z.string(),
+  expiresAt: isoTime,
+});
+
+export const newSubscriptionRow = (userId, expiresAt) => ({
+  userId,
+  active: 1,
+  productId: PRODUCT_ID,
+  expiresAt,
+});
+
+/** The `active` column only records whether the lapse has been applied, so the clock counts too. */
+export const isActive = (row, now) => row?.active === 1 && now < row.expiresAt;
+
+export const toSubscription = (row, now) => ({
+  active: isActive(row, now),
+  productId: row.productId,
+  expiresAt: toIso(row.expiresAt),
+});
+
+export const subscriptionOf = (connection, userId) =>
+  connection.selectFrom('subscriptions').selectAll().where('userId', '=', userId);
