@@ -1,14 +1,40 @@
+import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const forbidImports = (regex, message) => ({
-  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
-});
+const LOADING_CALL = ':matches(ImportExpression, CallExpression[callee.name="require"])';
+const SERVER = String.raw`(\.\./)+server(/|$)|cafe-deals/server`;
+const MOBILE = String.raw`(\.\./)+mobile(/|$)|cafe-deals-mobile`;
+const IO_AND_UI = `node:|(${builtinModules.join('|')})$|@?react|@?expo`;
+
+/** Refuses modules whose names begin with one of `patterns`, however they are loaded. */
+function forbidImports(patterns, message) {
+  const regex = `^(${patterns.join('|')})`;
+  // A selector's pattern ends at the first slash.
+  const name = `/${regex.replaceAll('/', String.raw`\x2F`)}/`;
+  return {
+    'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+    'no-restricted-syntax': [
+      'error',
+      { selector: `${LOADING_CALL} > Literal[value=${name}]`, message },
+      { selector: `${LOADING_CALL} > TemplateLiteral[quasis.0.value.cooked=${name}]`, message },
+    ],
+  };
+}
 
 export default defineConfig(
-  globalIgnores(['web/', 'data/', 'test-results/', 'mobile/dist*/', 'mobile/public/vendor/', '**/.expo/']),
+  globalIgnores([
+    'web/',
+    'data/',
+    'test-results/',
+    'playwright-report/',
+    'coverage/',
+    'mobile/dist*/',
+    'mobile/public/vendor/',
+    '**/.expo/',
+  ]),
   js.configs.recommended,
   { files: ['mobile/**'], extends: [expo] },
   { ignores: ['mobile/**', 'rules/**'], languageOptions: { globals: globals.node } },
@@ -25,14 +51,11 @@ export default defineConfig(
   },
 
   // mobile/ and server/ import rules/, and never each other.
-  { files: ['mobile/**'], rules: forbidImports('^(\\.\\./)+server/', 'The app may import only rules/.') },
-  { files: ['server/**'], rules: forbidImports('^(\\.\\./)+mobile/', 'The server may import only rules/.') },
+  { files: ['mobile/**'], rules: forbidImports([SERVER], 'The app may import only rules/.') },
+  { files: ['server/**'], rules: forbidImports([MOBILE], 'The server may import only rules/.') },
   {
     files: ['rules/**'],
     ignores: ['**/*.test.js'],
-    rules: forbidImports(
-      '^(node:|react|expo|(\\.\\./)+(server|mobile)/)',
-      'Rules are pure: no I/O and no UI.',
-    ),
+    rules: forbidImports([SERVER, MOBILE, IO_AND_UI], 'Rules are pure: no I/O and no UI.'),
   },
 );

@@ -15,3 +15,9 @@ export function waitForOutput(child, pattern) {
     child.once('close', () => reject(new Error(`Ended without printing ${pattern}:\n${output}`)));
   });
 }
+
+/** Resolves to the address that `demo` or `serve` prints once it is ready. */
+export async function waitForAddress(child) {
+  const [, address] = await waitForOutput(child, /Listening on (\S+)\n/);
+  return address;
+}
