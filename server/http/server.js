@@ -40,6 +40,8 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Loading a large catalogue takes longer than the ten seconds that a plugin gets by default.
+    pluginTimeout: 0,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);

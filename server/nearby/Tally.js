@@ -1,0 +1,37 @@
+import { CATEGORIES } from '../../rules/offers.js';
+
+/** A sum over some cafés. `counts` ignores the category filter, and the rest obeys it. */
+export class Tally {
+  counts = CATEGORIES.map(() => 0);
+  cafeCount = 0;
+  west = Infinity;
+  south = Infinity;
+  east = -Infinity;
+  north = -Infinity;
+  /** Any one of the cafés, and one of its offers. */
+  cafe = null;
+  offer = null;
+
+  addCafe(cafe, offer) {
+    this.cafeCount += 1;
+    this.cafe = cafe;
+    this.offer = offer;
+    this.#extendTo(cafe.lon, cafe.lat, cafe.lon, cafe.lat);
+  }
+
+  addTally(other) {
+    for (let index = 0; index < CATEGORIES.length; index += 1) this.counts[index] += other.counts[index];
+    if (other.cafeCount === 0) return;
+    this.cafeCount += other.cafeCount;
+    this.cafe = other.cafe;
+    this.offer = other.offer;
+    this.#extendTo(other.west, other.south, other.east, other.north);
+  }
+
+  #extendTo(west, south, east, north) {
+    this.west = Math.min(this.west, west);
+    this.south = Math.min(this.south, south);
+    this.east = Math.max(this.east, east);
+    this.north = Math.max(this.north, north);
+  }
+}

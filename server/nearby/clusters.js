@@ -1,0 +1,79 @@
+import { latToY, lonToX } from '../../rules/mercator.js';
+
+/** Pins are up to 44 points wide, and a badge juts out a little. */
+const PIN_GAP = 48;
+
+/** An order among cells that is fixed to the world but follows no direction. */
+function scramble({ column, row }) {
+  const mixed = Math.imul(column ^ Math.imul(row, 0x85ebca6b), 0x9e3779b1);
+  return Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 8;
+}
+
+/**
+ * Larger cells go first, so that a cluster sits where its cafés are. Sizes within a factor of two count as
+ * equal: in strict order, a change at the edge of the view would ripple down a whole slope of density.
+ */
+const rankOf = (cell) => Math.clz32(cell.tally.cafeCount) * 2 ** 24 + scramble(cell);
+
+/** The pins placed so far, in square buckets at least a gap wide. */
+class PinBoard {
+  #buckets = new Map();
+  #width;
+  #across;
+
+  constructor(width) {
+    this.#width = width;
+    this.#across = Math.floor(width / PIN_GAP);
+  }
+
+  add(pin) {
+    const key = this.#keyOf(pin, 0, 0);
+    const bucket = this.#buckets.get(key);
+    if (bucket) bucket.push(pin);
+    else this.#buckets.set(key, [pin]);
+  }
+
+  /** The nearest pin within the gap, if any. */
+  nearest(point) {
+    let nearest = null;
+    let least = PIN_GAP ** 2;
+    for (let right = -1; right <= 1; right += 1) {
+      for (let down = -1; down <= 1; down += 1) {
+        for (const pin of this.#buckets.get(this.#keyOf(point, right, down)) ?? []) {
+          const apart = Math.abs(pin.x - point.x);
+          const squared = Math.min(apart, this.#width - apart) ** 2 + (pin.y - point.y) ** 2;
+          if (squared < least) [nearest, least] = [pin, squared];
+        }
+      }
+    }
+    return nearest;
+  }
+
+  #keyOf({ x, y }, right, down) {
+    const across = this.#across;
+    const column = (Math.floor((x / this.#width) * across) + right + across) % across;
+    const row = Math.floor((y / this.#width) * across) + down;
+    // Buckets that share a key are too far apart to be in one view.
+    return (column & 0x3fff) | ((row & 0x3fff) << 14);
+  }
+}
+
+/** Gives each cell a pin, or adds it to the nearest one if there is no room. `width` is the world's, in points. */
+export function clusterCells(cells, width) {
+  const board = new PinBoard(width);
+  const pins = [];
+  const ranked = cells.map((cell) => ({ cell, rank: rankOf(cell) })).sort((a, b) => a.rank - b.rank);
+  for (const { cell } of ranked) {
+    const { west, south, east, north } = cell.tally;
+    const [lat, lon] = [(south + north) / 2, (west + east) / 2];
+    const pin = { lat, lon, x: lonToX(lon) * width, y: latToY(lat) * width, cells: [cell] };
+    const neighbour = board.nearest(pin);
+    if (neighbour) {
+      neighbour.cells.push(cell);
+    } else {
+      board.add(pin);
+      pins.push(pin);
+    }
+  }
+  return pins;
+}

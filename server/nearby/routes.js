@@ -1,0 +1,51 @@
+import { Catalogue } from './Catalogue.js';
+import { findNearest } from './nearest.js';
+import { findPins } from './pins.js';
+import { offersQuerySchema, pinsQuerySchema } from './query.js';
+import { offersBody, offersReplySchema, pinsBody, pinsReplySchema } from './replies.js';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+export default async function nearbyRoutes(app) {
+  const { clock, feed } = app.context;
+  const catalogue = new Catalogue(app.context);
+  feed.subscribe((changes) => catalogue.apply(changes));
+  await catalogue.reload();
+  app.addHook('preClose', () => catalogue.close());
+  app.addHook('preHandler', (request, reply, done) => {
+    if (catalogue.covers(clock.now())) done();
+    else catalogue.rewind().then(() => done(), done);
+  });
+
+  app.get(
+    '/offers',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'The nearest visible offers in a box, and their cafés',
+        querystring: offersQuerySchema,
+        response: { 200: offersReplySchema },
+      },
+    },
+    (request, reply) => {
+      const now = clock.now();
+      reply.type(JSON_TYPE).send(offersBody(findNearest(catalogue.index, request.query, now), now));
+    },
+  );
+
+  app.get(
+    '/pins',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Pins and counts for every visible offer in a box',
+        querystring: pinsQuerySchema,
+        response: { 200: pinsReplySchema },
+      },
+    },
+    (request, reply) => {
+      const now = clock.now();
+      reply.type(JSON_TYPE).send(pinsBody(findPins(catalogue.index, request.query, now), now));
+    },
+  );
+}

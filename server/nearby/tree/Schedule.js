@@ -1,0 +1,22 @@
+import { openingState } from '../../../rules/hours.js';
+
+/** One week of opening hours, shared by the cafés that keep it, so that each change is worked out once. */
+export class Schedule {
+  isOpen = false;
+  /** `isOpen` holds from `since` to just before this. */
+  until = -Infinity;
+  #since = Infinity;
+  #hours;
+
+  constructor(hours) {
+    this.#hours = hours;
+  }
+
+  moveTo(now) {
+    if (now >= this.#since && now < this.until) return;
+    const state = openingState(this.#hours, now);
+    this.isOpen = state?.open ?? false;
+    this.#since = now;
+    this.until = state?.changesAt ?? Infinity;
+  }
+}
