@@ -42,3 +42,9 @@ export const cafeSchema = z.object({
     .regex(/^\/photos\/[\w-]{1,64}$/)
     .nullish(),
 });
+
+/** The name and the place are what a reviewer approved, so changing them is refused. */
+export const cafeChangesSchema = cafeSchema
+  .pick({ phone: true, paymentOptions: true, hours: true, photoUrl: true })
+  .partial()
+  .strict();

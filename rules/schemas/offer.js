@@ -42,3 +42,8 @@ const keepOwnKindOfTerms = (offer) =>
 export const withOfferRules = (fields) => fields.superRefine(checkAcrossFields).transform(keepOwnKindOfTerms);
 
 export const offerSchema = withOfferRules(offerFields);
+
+export const offerChangesSchema = offerFields.partial();
+
+/** For a stored offer with checked changes laid over it: only the rules across fields are left. */
+export const changedOfferSchema = withOfferRules(z.looseObject({}));

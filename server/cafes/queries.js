@@ -1,5 +1,9 @@
-export const findCafe = (connection, cafeId) =>
-  connection.selectFrom('cafes').selectAll().where('id', '=', cafeId).executeTakeFirst();
+const cafeWithId = (connection, cafeId) =>
+  connection.selectFrom('cafes').selectAll().where('id', '=', cafeId);
+
+export const findCafe = (connection, cafeId) => cafeWithId(connection, cafeId).executeTakeFirst();
+
+export const lockCafe = (db, tx, cafeId) => db.locking(cafeWithId(tx, cafeId), 'cafes').executeTakeFirst();
 
 export const findCafeOwnedBy = (connection, userId) =>
   connection.selectFrom('cafes').selectAll().where('ownerId', '=', userId).executeTakeFirst();

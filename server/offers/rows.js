@@ -38,3 +38,11 @@ export const toPublicOffer = (row, now) => ({
   endsAt: toIso(row.endsAt),
   status: offerStatusAt(row, now),
 });
+
+/** What the owner sees of their own offer. */
+export const toOwnOffer = (row, now) => ({
+  ...toPublicOffer(row, now),
+  totalUses: row.totalUses,
+  usesClaimed: row.usesClaimed,
+  usesRedeemed: row.usesRedeemed,
+});

@@ -56,7 +56,7 @@ async function createOfferTable(schema) {
     .execute();
 }
 
-async function createOwnerTables(schema, engine) {
+async function createSubscriptionTable(schema) {
   await schema
     .createTable('subscriptions')
     .addColumn('userId', 'text', (column) => belongsTo('users.id')(column).primaryKey())
@@ -69,7 +69,9 @@ async function createOwnerTables(schema, engine) {
     .on('subscriptions')
     .columns(['active', 'expiresAt'])
     .execute();
+}
 
+async function createApplicationTable(schema) {
   await schema
     .createTable('applications')
     .addColumn('id', 'text', primaryKey)
@@ -87,6 +89,11 @@ async function createOwnerTables(schema, engine) {
     .on('applications')
     .columns(['userId', 'createdAt'])
     .execute();
+  await schema
+    .createIndex('applications_to_review')
+    .on('applications')
+    .columns(['status', 'createdAt'])
+    .execute();
   await schema.createIndex('applications_by_tax_number').on('applications').column('taxNumber').execute();
   await schema
     .createIndex('applications_one_pending')
@@ -95,21 +102,27 @@ async function createOwnerTables(schema, engine) {
     .unique()
     .where(sql`status = 'pending'`)
     .execute();
+}
 
+async function createPhotoTable(schema, engine) {
   const bytes = engine === 'postgres' ? 'bytea' : 'blob';
   await schema
     .createTable('photos')
     .addColumn('id', 'text', primaryKey)
     .addColumn('userId', 'text', belongsTo('users.id'))
+    .addColumn('inUse', 'integer', required)
+    .addColumn('createdAt', 'bigint', required)
     .addColumn('thumbnail', bytes, required)
     .addColumn('large', bytes, required)
-    .addColumn('createdAt', 'bigint', required)
     .execute();
-  await schema.createIndex('photos_by_user').on('photos').columns(['userId', 'createdAt']).execute();
+  await schema.createIndex('photos_by_user').on('photos').column('userId').execute();
+  await schema.createIndex('photos_to_tidy').on('photos').columns(['inUse', 'createdAt']).execute();
 }
 
 export async function createCafes({ schema }, engine) {
   await createCafeTable(schema);
   await createOfferTable(schema);
-  await createOwnerTables(schema, engine);
+  await createSubscriptionTable(schema);
+  await createApplicationTable(schema);
+  await createPhotoTable(schema, engine);
 }

@@ -1,0 +1,71 @@
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
+import { Refusal } from '../../rules/refusals/index.js';
+import { idField } from '../../rules/schemas/fields.js';
+import { HOUR } from '../../rules/time.js';
+import { badPhoto, encodePhoto } from './encoding.js';
+import { loadPhoto, savePhoto, tidyPhotos } from './store.js';
+
+export const UPLOADS_PER_HOUR = 20;
+
+const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+
+async function readUpload(request) {
+  try {
+    const file = await request.file();
+    return await file.toBuffer();
+  } catch (error) {
+    // Anything else is a body that is not a whole form with a file in it.
+    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? new Refusal('photo_too_large') : badPhoto();
+  }
+}
+
+export default async function photoRoutes(app) {
+  const { context } = app;
+  context.timekeeper.addChore((now) => tidyPhotos(context.db, now));
+  await app.register(multipart, { limits: FORM_LIMITS });
+
+  app.post(
+    '/photos',
+    {
+      config: {
+        access: 'user',
+        rateLimit: {
+          max: UPLOADS_PER_HOUR,
+          timeWindow: HOUR,
+          hook: 'preHandler',
+          keyGenerator: (request) => request.user.id,
+        },
+      },
+      schema: {
+        summary: 'Upload a JPEG, PNG or WebP photo as the one file of a multipart form',
+        consumes: ['multipart/form-data'],
+        response: { 201: z.object({ photoUrl: z.string() }) },
+      },
+    },
+    async (request, reply) => {
+      const sizes = await encodePhoto(await readUpload(request));
+      return reply.code(201).send({ photoUrl: await savePhoto(context, request.user.id, sizes) });
+    },
+  );
+
+  app.get(
+    '/photos/:id',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'A photo, as a JPEG',
+        params: z.object({ id: idField }),
+        querystring: z.object({ size: z.enum(['large', 'thumbnail']).default('large') }),
+      },
+    },
+    async (request, reply) => {
+      const bytes = await loadPhoto(context, request.params.id, request.query.size);
+      return reply
+        .type('image/jpeg')
+        .header('Cache-Control', 'public, max-age=31536000, immutable')
+        .send(bytes);
+    },
+  );
+}
