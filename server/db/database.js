@@ -6,16 +6,16 @@ import { isPostgresUrl, openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 const LOCK_PATIENCE_MS = 10_000;
-const LOCK_RETRY_MS = 10;
+const LONGEST_PAUSE_MS = 100;
 
 async function retryingLockConflicts(attempt) {
   const giveUpAt = performance.now() + LOCK_PATIENCE_MS;
-  for (;;) {
+  for (let pause = 1; ; pause = Math.min(2 * pause, LONGEST_PAUSE_MS)) {
     try {
       return await attempt();
     } catch (error) {
       if (!isLockConflict(error) || performance.now() > giveUpAt) throw error;
-      await sleep(LOCK_RETRY_MS * (1 + Math.random()));
+      await sleep(pause * (1 + Math.random()));
     }
   }
 }
@@ -23,13 +23,15 @@ async function retryingLockConflicts(attempt) {
 /** One interface over SQLite and PostgreSQL. Emits `commit` after each write of this process. */
 class Database extends EventEmitter {
   #writer;
+  #withMigrator;
 
-  constructor({ engine, reader, writer }) {
+  constructor({ engine, reader, writer, withMigrator }) {
     super();
     this.engine = engine;
     /** Kysely, for reads outside a transaction. */
     this.read = reader;
     this.#writer = writer;
+    this.#withMigrator = withMigrator;
   }
 
   /** Runs `work(tx)` as one transaction. It may run again after a conflict, so it must touch only `tx`. */
@@ -45,7 +47,7 @@ class Database extends EventEmitter {
   }
 
   migrate() {
-    return retryingLockConflicts(() => migrate(this.#writer, this.engine));
+    return retryingLockConflicts(() => this.#withMigrator((connection) => migrate(connection, this.engine)));
   }
 
   async close() {
@@ -56,7 +58,8 @@ class Database extends EventEmitter {
 
 /** Opens a SQLite path, `:memory:` or a postgres:// address, and brings it up to this version. */
 export async function openDatabase(url) {
-  const db = new Database(isPostgresUrl(url) ? openPostgres(url) : openSqlite(url));
+  const open = isPostgresUrl(url) ? openPostgres : openSqlite;
+  const db = new Database(await retryingLockConflicts(() => open(url)));
   try {
     await db.migrate();
   } catch (error) {

@@ -1,4 +1,4 @@
-import { Migrator } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely';
 import { OperatorError } from '../OperatorError.js';
 import { createAccounts } from './migrations/001-accounts.js';
 import { createCafes } from './migrations/002-cafes.js';
@@ -15,20 +15,27 @@ const STEPS = {
   '005-places': createPlaces,
 };
 
+async function appliedSteps(connection) {
+  const tables = await connection.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === DEFAULT_MIGRATION_TABLE)) return [];
+  const rows = await connection.selectFrom(DEFAULT_MIGRATION_TABLE).select('name').execute();
+  return rows.map(({ name }) => name);
+}
+
+/** Writes nothing to a database that is up to date, so that a server can start during an import. */
 export async function migrate(connection, engine) {
-  const migrations = Object.fromEntries(
-    Object.entries(STEPS).map(([name, step]) => [name, { up: (tx) => step(tx, engine) }]),
-  );
-  const migrator = new Migrator({ db: connection, provider: { getMigrations: async () => migrations } });
-  const known = await migrator.getMigrations();
-  if (known.some((migration) => !migration.executedAt)) {
-    const { error } = await migrator.migrateToLatest();
-    if (error) throw error;
-  }
-  const applied = await connection.selectFrom('kysely_migration').select('name').execute();
-  if (applied.some(({ name }) => !(name in STEPS))) {
+  const applied = await appliedSteps(connection);
+  if (applied.some((name) => !(name in STEPS))) {
     throw new OperatorError(
       'This database was written by a newer version of cafe-deals. Upgrade to open it.',
     );
   }
+  if (applied.length === Object.keys(STEPS).length) return;
+
+  const migrations = Object.fromEntries(
+    Object.entries(STEPS).map(([name, step]) => [name, { up: (tx) => step(tx, engine) }]),
+  );
+  const migrator = new Migrator({ db: connection, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
 }

@@ -1,7 +1,12 @@
+import { Socket } from 'node:net';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { SECOND } from '../../rules/time.js';
 
-const CONNECT_TIMEOUT_MS = 5000;
+const CONNECTIONS_PER_POOL = 8;
+const CONNECT_TIMEOUT_MS = 10 * SECOND;
+const SILENCE_LIMIT_MS = 30 * SECOND;
+const NO_LIMIT = 0;
 
 export const isPostgresUrl = (url) => /^postgres(ql)?:\/\//.test(url);
 
@@ -9,15 +14,38 @@ export const isPostgresUrl = (url) => /^postgres(ql)?:\/\//.test(url);
 const getTypeParser = (oid, format) =>
   oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format);
 
-export function openPostgres(url) {
+// pg's own query timeout would hand the stuck connection back to the pool.
+function socketClosedBySilence(limitMs) {
+  const socket = new Socket();
+  return socket.setTimeout(limitMs, () => socket.destroy());
+}
+
+/** A machine that vanishes closes nothing, so each end gives up on the other after `silenceLimitMs`. */
+function connect(url, silenceLimitMs) {
   const pool = new pg.Pool({
     connectionString: url,
+    max: CONNECTIONS_PER_POOL,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    stream: () => socketClosedBySilence(silenceLimitMs),
+    idle_in_transaction_session_timeout: silenceLimitMs,
     types: { getTypeParser },
   });
   // A dropped connection fails its own query; unheard, its event would end the process.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  const connection = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  return { engine: 'postgres', reader: connection, writer: connection };
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Reads have a pool of their own, so that the map never queues behind claims that wait for one row. */
+export function openPostgres(url, { silenceLimitMs = SILENCE_LIMIT_MS } = {}) {
+  return {
+    engine: 'postgres',
+    reader: connect(url, silenceLimitMs),
+    writer: connect(url, silenceLimitMs),
+    // A migration may be one long statement, or wait for another server's.
+    withMigrator(work) {
+      const connection = connect(url, NO_LIMIT);
+      return work(connection).finally(() => connection.destroy());
+    },
+  };
 }

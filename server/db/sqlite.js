@@ -1,17 +1,41 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 
 export const IN_MEMORY = ':memory:';
 
-// better-sqlite3 waits for a lock synchronously, so it waits briefly and `write` retries.
-const BUSY_TIMEOUT_MS = 5;
-const OPEN_TIMEOUT_MS = 5000;
+// better-sqlite3 waits for a lock synchronously, so the writer never waits and `write` retries.
+// A reader meets a lock only while another process recovers or removes the write-ahead log.
+const WRITER_WAIT_MS = 0;
+const READER_WAIT_MS = 5000;
 const MAX_CACHED_STATEMENTS = 500;
+const OWNER_ONLY = 0o700;
 
-// A deferred transaction that reads first can fail when it comes to write.
-class ImmediateDriver extends SqliteDriver {
+/** With a write-ahead log, SQLite goes on accepting writes to a file that was deleted or replaced. */
+function fileCheckFor(path) {
+  if (path === IN_MEMORY) return () => {};
+  const { ino } = statSync(path);
+  return () => {
+    if (statSync(path, { throwIfNoEntry: false })?.ino === ino) return;
+    throw new Sqlite.SqliteError('the database file was moved or deleted', 'SQLITE_READONLY_DBMOVED');
+  };
+}
+
+class CarefulDriver extends SqliteDriver {
+  #checkFile;
+
+  constructor(database, checkFile) {
+    super({ database });
+    this.#checkFile = checkFile;
+  }
+
+  async acquireConnection() {
+    this.#checkFile();
+    return super.acquireConnection();
+  }
+
+  // A deferred transaction that reads first can fail when it comes to write.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -28,6 +52,10 @@ function withStatementCache(connection) {
   const statements = new Map();
   return {
     close: () => connection.close(),
+    // Kysely reads this to learn that SQLite has rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
     prepare(text) {
       if (!statements.has(text)) {
         if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
@@ -38,15 +66,18 @@ function withStatementCache(connection) {
   };
 }
 
-function connect(path) {
-  const connection = new Sqlite(path, { timeout: OPEN_TIMEOUT_MS });
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
-  connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
-  const config = { database: withStatementCache(connection) };
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+function connect(path, waitMs) {
+  const connection = new Sqlite(path, { timeout: waitMs });
+  try {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  const dialect = Object.assign(new SqliteDialect(), {
+    createDriver: () => new CarefulDriver(withStatementCache(connection), fileCheckFor(path)),
     createAdapter: () => new TransactionalAdapter(),
   });
   return new Kysely({ dialect });
@@ -54,7 +85,8 @@ function connect(path) {
 
 /** A file gets two connections, so that reads go on while a transaction is open. */
 export function openSqlite(path) {
-  if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true });
-  const writer = connect(path);
-  return { engine: 'sqlite', writer, reader: path === IN_MEMORY ? writer : connect(path) };
+  if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: OWNER_ONLY });
+  const writer = connect(path, WRITER_WAIT_MS);
+  const reader = path === IN_MEMORY ? writer : connect(path, READER_WAIT_MS);
+  return { engine: 'sqlite', writer, reader, withMigrator: (work) => work(writer) };
 }
