@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { guardRoutes } from './http/access.js';
+import { drainOnClose } from './http/drain.js';
 import { createHttpServer } from './http/server.js';
 import { webApp } from './http/webApp.js';
 import { ChangeFeed } from './live/ChangeFeed.js';
@@ -33,8 +34,9 @@ async function features(app) {
 }
 
 /** Builds the server without listening. `services` (the mailer, `isDemo`, …) join the context. */
-export async function buildApp({ db, config, clock = systemClock, logStream, ...services }) {
+export async function buildApp({ db, config, clock = systemClock, logStream, webRoot, ...services }) {
   const app = await createHttpServer(config, { logStream });
+  drainOnClose(app);
   const feed = new ChangeFeed(db);
   const timekeeper = new Timekeeper({ db, clock, feed, log: app.log });
   timekeeper.addChore(() => feed.prune());
@@ -45,6 +47,6 @@ export async function buildApp({ db, config, clock = systemClock, logStream, ...
   await feed.start();
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
   await app.register(features);
-  await app.register(webApp);
+  await app.register(webApp, { root: webRoot });
   return app;
 }

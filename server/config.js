@@ -4,25 +4,39 @@ import { OperatorError } from './OperatorError.js';
 
 const ISTANBUL = { city: 'İstanbul', lat: 41.0082, lon: 28.9784 };
 
+// Digits only: `Number` would read a price of "499.00" as 499 kuruş, and "12.000" as 12.
 const wholeNumber = (min, max) =>
-  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+  z
+    .string()
+    .refine(
+      (text) => /^\d+$/.test(text) && min <= Number(text) && Number(text) <= max,
+      `must be a whole number from ${min} to ${max}, in digits only`,
+    )
+    .transform(Number);
 
-const commaList = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const commaList = z.string().transform((text) =>
+  text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean),
+);
 
 const cityField = commaList
   .pipe(
     z.tuple(
       [
-        z.string().min(1),
-        z.string().min(1).transform(Number).pipe(latitudeField),
-        z.string().min(1).transform(Number).pipe(longitudeField),
+        z.string(),
+        z.string().transform(Number).pipe(latitudeField),
+        z.string().transform(Number).pipe(longitudeField),
       ],
       'must be name,lat,lon',
     ),
   )
   .transform(([city, lat, lon]) => ({ city, lat, lon }));
 
-const proxyField = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges');
+const proxyField = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')
+  .refine((range) => !range.endsWith('/0'), 'must not be every address');
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().optional(),

@@ -23,7 +23,8 @@ export function guardRoutes(app) {
       ...route.schema,
       security: access === 'optional' ? [{}, { bearer: [] }] : [{ bearer: [] }],
     };
-    const identify = async (request) => {
+    const identify = async (request, reply) => {
+      reply.header('cache-control', 'no-store');
       const token = bearerToken(request);
       request.user = token ? await findSessionUser(app.context, token) : null;
       if (access === 'optional') return;
