@@ -1,9 +1,10 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { Refusal } from '../../rules/refusals/index.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
 import { replyWithError } from './errors.js';
@@ -29,6 +30,22 @@ const OWN_HOST_ONLY = {
   },
 };
 
+/** Helmet's headers never change, and its Fastify plugin would work them out again for each request. */
+function securityHeaders() {
+  const response = new ServerResponse(new IncomingMessage());
+  const setHeaders = helmet({
+    contentSecurityPolicy: OWN_HOST_ONLY,
+    // Sign-in providers answer through a pop-up window.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Only Internet Explorer, Flash and filters that browsers have dropped read these.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  setHeaders(response.req, response, () => {});
+  return { ...response.getHeaders() };
+}
+
 // A driver's error can carry the row that it refused, so only these parts are logged.
 const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
@@ -42,14 +59,13 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
     requestTimeout: REQUEST_TIMEOUT_MS,
     // Loading a large catalogue takes longer than the ten seconds that a plugin gets by default.
     pluginTimeout: 0,
+    // Fastify's own reply would not be one of our refusals.
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
-  });
 
   // Clients often send a JSON content type on a call that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -57,15 +73,18 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await app.register(helmet, {
-    contentSecurityPolicy: OWN_HOST_ONLY,
-    // Sign-in providers answer through a pop-up window.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  const headers = securityHeaders();
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: MINUTE,
     errorResponseBuilder: () => new Refusal('rate_limited'),
+  });
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new Refusal('not_found');
   });
   await app.register(compress, {
     encodings: ['br', 'gzip'],

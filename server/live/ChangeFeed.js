@@ -1,9 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE } from '../../rules/time.js';
 import { changeReaderFor } from './changes.js';
 
 const KEEP_CHANGES_MS = 10 * MINUTE;
 // Well inside the time that rows are kept, which leaves room for clocks that differ.
 const MAX_SILENCE_MS = KEEP_CHANGES_MS / 2;
+const PRUNE_BATCH = 2000;
 
 /** What listeners get in place of rows that may have been pruned. */
 const EVERYTHING = [{ kind: 'catalogue' }, { kind: 'map' }, { kind: 'everyone' }];
@@ -45,12 +47,21 @@ export class ChangeFeed {
     return changes.length > 0;
   }
 
-  prune() {
-    return this.#db.write((tx) =>
-      tx
-        .deleteFrom('changes')
-        .where('writtenAt', '<', Date.now() - KEEP_CHANGES_MS)
-        .execute(),
-    );
+  /** Deletes old rows, oldest first, in batches that hold neither the lock nor the map for long. */
+  async prune() {
+    const cutOff = Date.now() - KEEP_CHANGES_MS;
+    const oldest = this.#db.read.selectFrom('changes').orderBy('id');
+    const isAnyOld = async () =>
+      (await oldest.select('writtenAt').limit(1).executeTakeFirst())?.writtenAt < cutOff;
+    while (await isAnyOld()) {
+      await this.#db.write((tx) =>
+        tx
+          .deleteFrom('changes')
+          .where('id', 'in', oldest.select('id').limit(PRUNE_BATCH))
+          .where('writtenAt', '<', cutOff)
+          .execute(),
+      );
+      await nextTurn();
+    }
   }
 }

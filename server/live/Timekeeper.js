@@ -1,7 +1,8 @@
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE, SECOND } from '../../rules/time.js';
 
 const POLL_MS = 50;
 const CHORE_MS = MINUTE;
+const PATIENCE_MS = 2 * SECOND;
 
 /** Keeps this process level with the database and the clock. */
 export class Timekeeper {
@@ -14,6 +15,9 @@ export class Timekeeper {
   #hasUnreadWrite = false;
   #running = null;
   #queued = null;
+  /** When the oldest round that has not succeeded began, in real time. */
+  #tryingSince = null;
+  #tidying = null;
   #timers = [];
   #isFailing = false;
 
@@ -54,10 +58,29 @@ export class Timekeeper {
       };
       return (this.#queued ??= this.#running.then(again, again));
     }
-    this.#running = this.#readAndApply().finally(() => {
+    this.#running = this.#runRound().finally(() => {
       this.#running = null;
     });
     return this.#running;
+  }
+
+  /**
+   * For replies that come from memory. While the database is locked, full or gone, a map that may miss
+   * a released use or a lapse serves people better than no map.
+   */
+  async catchUpIfAble() {
+    const patienceLeft = PATIENCE_MS - (performance.now() - (this.#tryingSince ?? performance.now()));
+    if (patienceLeft <= 0) return;
+    let timer;
+    const impatience = new Promise((resolve) => (timer = setTimeout(resolve, patienceLeft)));
+    await Promise.race([this.#tick(), impatience]);
+    clearTimeout(timer);
+  }
+
+  async #runRound() {
+    this.#tryingSince ??= performance.now();
+    await this.#readAndApply();
+    this.#tryingSince = null;
   }
 
   async #readAndApply() {
@@ -102,16 +125,22 @@ export class Timekeeper {
     }
   }
 
+  #tidy() {
+    this.#tidying ??= this.#doChores().finally(() => {
+      this.#tidying = null;
+    });
+  }
+
   async start() {
     await this.catchUp();
     this.#timers = [
       setInterval(() => this.#running || this.#tick(), POLL_MS),
-      setInterval(() => this.#doChores(), CHORE_MS),
+      setInterval(() => this.#tidy(), CHORE_MS),
     ];
   }
 
   async stop() {
     this.#timers.forEach(clearInterval);
-    await Promise.allSettled([this.#running, this.#queued]);
+    await Promise.allSettled([this.#running, this.#queued, this.#tidying]);
   }
 }

@@ -5,6 +5,7 @@ import { offersQuerySchema, pinsQuerySchema } from './query.js';
 import { offersBody, offersReplySchema, pinsBody, pinsReplySchema } from './replies.js';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
+const FROM_MEMORY = { access: 'public', answersFromMemory: true };
 
 export default async function nearbyRoutes(app) {
   const { clock, feed } = app.context;
@@ -20,7 +21,7 @@ export default async function nearbyRoutes(app) {
   app.get(
     '/offers',
     {
-      config: { access: 'public' },
+      config: FROM_MEMORY,
       schema: {
         summary: 'The nearest visible offers in a box, and their cafés',
         querystring: offersQuerySchema,
@@ -36,7 +37,7 @@ export default async function nearbyRoutes(app) {
   app.get(
     '/pins',
     {
-      config: { access: 'public' },
+      config: FROM_MEMORY,
       schema: {
         summary: 'Pins and counts for every visible offer in a box',
         querystring: pinsQuerySchema,
