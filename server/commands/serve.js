@@ -24,5 +24,8 @@ async function run() {
 }
 
 export default function addServe(program) {
-  program.command('serve').description('serve the API and the web app; needs SMTP_URL and MAIL_FROM').action(run);
+  program
+    .command('serve')
+    .description('serve the API and the web app; needs SMTP_URL and MAIL_FROM')
+    .action(run);
 }
