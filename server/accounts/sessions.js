@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY } from '../../rules/time.js';
+import { recordChange } from '../live/changes.js';
 
-const IDLE_LIMIT = 90 * DAY;
+export const SESSION_IDLE_LIMIT = 90 * DAY;
 
 export const hashSecret = (secret) => createHash('sha256').update(secret).digest('base64url');
 
@@ -26,7 +27,7 @@ export async function findSessionUser({ db, clock }, token) {
     .selectAll('users')
     .select(['cafes.id as cafeId', 'sessions.lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', now - IDLE_LIMIT)
+    .where('lastUsedAt', '>', now - SESSION_IDLE_LIMIT)
     .executeTakeFirst();
   // Once a day is enough, and keeps a write off every call.
   if (user && now - user.lastUsedAt > DAY) {
@@ -35,4 +36,13 @@ export async function findSessionUser({ db, clock }, token) {
     );
   }
   return user ?? null;
+}
+
+export function endSession({ db }, userId, token) {
+  return db.write(async (tx) => {
+    // The device's push token leaves with its session.
+    await tx.updateTable('users').set({ pushToken: null }).where('id', '=', userId).execute();
+    await tx.deleteFrom('sessions').where('tokenHash', '=', hashSecret(token)).execute();
+    await recordChange(tx, 'user', userId);
+  });
 }
