@@ -20,7 +20,8 @@ export const phoneField = z
   .max(40)
   .transform((text, context) => {
     const phone = parsePhoneNumber(text.trim(), { defaultCountry: 'TR', extract: false });
-    if (phone?.isPossible()) return phone.number;
+    // Turkey allows several lengths, so only its numbering plan catches a missing digit.
+    if (phone?.countryCallingCode === '90' ? phone.isValid() : phone?.isPossible()) return phone.number;
     context.addIssue(PROBLEMS.phone);
     return z.NEVER;
   });

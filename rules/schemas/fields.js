@@ -4,6 +4,9 @@ import { PROBLEMS } from './problems.js';
 // PostgreSQL cannot store NUL, and neither database a lone surrogate.
 const UNSHOWABLE = /[\p{Cc}\p{Cs}]/u;
 
+// Later than this, a time has no four-digit year to be written back with.
+const LAST_TIME = Date.parse('9999-12-31T23:59:59.999Z');
+
 /** One line of a person's text, with its spacing tidied. */
 export const lineOfText = (maxLength) =>
   z
@@ -25,7 +28,8 @@ export const emailField = z
 /** ISO 8601 text in, epoch milliseconds out. */
 export const timeField = z.iso
   .datetime({ offset: true, error: PROBLEMS.time })
-  .transform((text) => Date.parse(text));
+  .transform((text) => Date.parse(text))
+  .pipe(z.number(PROBLEMS.time).min(0).max(LAST_TIME));
 
 export const latitudeField = z.number(PROBLEMS.latitude).min(-90).max(90);
 export const longitudeField = z.number(PROBLEMS.longitude).min(-180).max(180);

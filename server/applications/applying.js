@@ -1,16 +1,14 @@
 import { Refusal } from '../../rules/refusals/index.js';
+import { lockUser } from '../accounts/users.js';
 import { findCafeOwnedBy } from '../cafes/queries.js';
 import { attachPhoto } from '../photos/store.js';
 import { findLatestApplication } from './ownership.js';
 import { newApplicationRow } from './rows.js';
 
-/** Applying and reviewing both hold the applicant's row, so they take turns. */
-export const lockApplicant = (db, tx, userId) =>
-  db.locking(tx.selectFrom('users').select('id').where('id', '=', userId), 'users').executeTakeFirst();
-
 export function submitApplication({ db, clock }, userId, form) {
   return db.write(async (tx) => {
-    if (!(await lockApplicant(db, tx, userId))) throw new Refusal('signed_out');
+    // A review holds the same row, so the two take turns.
+    await lockUser(db, tx, userId);
     if (await findCafeOwnedBy(tx, userId)) throw new Refusal('already_owner');
     const latest = await findLatestApplication(tx, userId);
     if (latest?.status === 'pending') throw new Refusal('already_pending');

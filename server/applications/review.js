@@ -2,7 +2,6 @@ import { Refusal } from '../../rules/refusals/index.js';
 import { findCafeOwnedBy } from '../cafes/queries.js';
 import { newCafeRow } from '../cafes/rows.js';
 import { recordChange } from '../live/changes.js';
-import { lockApplicant } from './applying.js';
 import { toApplication } from './rows.js';
 
 const QUEUE_LIMIT = 200;
@@ -34,8 +33,12 @@ export async function listPending({ db }) {
 
 /** Of two reviewers who decide at once, the second is refused. */
 async function decide({ db, clock }, tx, id, verdict) {
-  const found = await tx.selectFrom('applications').select('userId').where('id', '=', id).executeTakeFirst();
-  if (!found || !(await lockApplicant(db, tx, found.userId))) throw new Refusal('not_found');
+  const applicant = tx
+    .selectFrom('users')
+    .innerJoin('applications', 'applications.userId', 'users.id')
+    .select('users.id')
+    .where('applications.id', '=', id);
+  if (!(await db.locking(applicant, 'users').executeTakeFirst())) throw new Refusal('not_found');
   const application = await tx
     .updateTable('applications')
     .set({ ...verdict, reviewedAt: clock.now() })

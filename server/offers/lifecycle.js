@@ -63,6 +63,7 @@ async function countUnfinished(tx, cafeId, now) {
 
 export function createDraft({ db, clock }, owner, fields) {
   return db.write(async (tx) => {
+    await lockCafe(db, tx, owner.cafeId);
     const now = clock.now();
     if ((await countUnfinished(tx, owner.cafeId, now)) >= MAX_UNFINISHED_OFFERS) {
       throw new Refusal('too_many_offers');

@@ -7,6 +7,7 @@ const THUMBNAIL = { width: 256, height: 256, fit: 'cover' };
 const DECODERS = ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'];
 
 let loading;
+let lastTurn = Promise.resolve();
 
 /** On first use, so that a server which only draws the map does not hold libvips in memory. */
 function loadSharp() {
@@ -22,8 +23,7 @@ function loadSharp() {
 export const badPhoto = (problem = PROBLEMS.notAnImage) =>
   new Refusal('invalid', { fields: { photo: problem } });
 
-/** Resolves to { large, thumbnail }: upright JPEGs. sharp writes no metadata, so the location is gone. */
-export async function encodePhoto(bytes) {
+async function encode(bytes) {
   const sharp = await loadSharp();
   try {
     // Phones write JPEGs with harmless faults, which sharp would refuse by default.
@@ -41,4 +41,12 @@ export async function encodePhoto(bytes) {
     // sharp's errors carry no code.
     throw badPhoto(/pixel limit/.test(error.message) ? PROBLEMS.tooManyPixels : PROBLEMS.notAnImage);
   }
+}
+
+/** Resolves to { large, thumbnail }: upright JPEGs. sharp writes no metadata, so the location is gone. */
+export function encodePhoto(bytes) {
+  // One at a time: a progressive photo is held whole, and the threads also serve files and compress replies.
+  const result = lastTurn.then(() => encode(bytes));
+  lastTurn = Promise.allSettled([result]);
+  return result;
 }

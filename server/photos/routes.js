@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
 import { Refusal } from '../../rules/refusals/index.js';
 import { idField } from '../../rules/schemas/fields.js';
-import { HOUR } from '../../rules/time.js';
 import { badPhoto, encodePhoto } from './encoding.js';
-import { loadPhoto, savePhoto, tidyPhotos } from './store.js';
-
-export const UPLOADS_PER_HOUR = 20;
+import { countUpload, loadPhoto, savePhoto, tidyPhotos } from './store.js';
 
 const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+// Only describes: a file is streamed past the route's schemas.
+const BYTES = { type: 'string', format: 'binary' };
 
 async function readUpload(request) {
   try {
@@ -29,22 +28,16 @@ export default async function photoRoutes(app) {
   app.post(
     '/photos',
     {
-      config: {
-        access: 'user',
-        rateLimit: {
-          max: UPLOADS_PER_HOUR,
-          timeWindow: HOUR,
-          hook: 'preHandler',
-          keyGenerator: (request) => request.user.id,
-        },
-      },
+      config: { access: 'user' },
       schema: {
         summary: 'Upload a JPEG, PNG or WebP photo as the one file of a multipart form',
         consumes: ['multipart/form-data'],
+        body: z.unknown().meta({ type: 'object', properties: { photo: BYTES } }),
         response: { 201: z.object({ photoUrl: z.string() }) },
       },
     },
     async (request, reply) => {
+      await countUpload(context, request.user.id);
       const sizes = await encodePhoto(await readUpload(request));
       return reply.code(201).send({ photoUrl: await savePhoto(context, request.user.id, sizes) });
     },
@@ -58,6 +51,7 @@ export default async function photoRoutes(app) {
         summary: 'A photo, as a JPEG',
         params: z.object({ id: idField }),
         querystring: z.object({ size: z.enum(['large', 'thumbnail']).default('large') }),
+        response: { 200: { content: { 'image/jpeg': { schema: z.unknown().meta(BYTES) } } } },
       },
     },
     async (request, reply) => {

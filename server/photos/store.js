@@ -1,16 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../rules/refusals/index.js';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
-import { DAY } from '../../rules/time.js';
+import { DAY, HOUR } from '../../rules/time.js';
+import { lockAllowance } from '../accounts/allowances.js';
+import { lockUser } from '../accounts/users.js';
+
+export const UPLOADS = { name: 'uploads', max: 20, per: HOUR };
 
 const URL_PREFIX = '/photos/';
 const KEEP_UNUSED_MS = DAY;
 const TIDY_BATCH = 100;
 
+/** Counts before the bytes are read, since a refused photo costs as much to decode as a good one. */
+export function countUpload({ db, clock }, userId) {
+  return db.write(async (tx) => {
+    const now = clock.now();
+    const allowance = await lockAllowance(tx, UPLOADS, userId, now);
+    if (allowance.isSpent) throw new Refusal('rate_limited');
+    await allowance.use(now);
+  });
+}
+
 /** Resolves to the photo's URL. */
 export async function savePhoto({ db, clock }, userId, { thumbnail, large }) {
   const photo = { id: randomUUID(), userId, inUse: 0, createdAt: clock.now(), thumbnail, large };
-  await db.write((tx) => tx.insertInto('photos').values(photo).execute());
+  await db.write(async (tx) => {
+    await lockUser(db, tx, userId);
+    await tx.insertInto('photos').values(photo).execute();
+  });
   return URL_PREFIX + photo.id;
 }
 

@@ -1,5 +1,6 @@
 import { Refusal } from '../../rules/refusals/index.js';
 import { DAY } from '../../rules/time.js';
+import { lockUser } from '../accounts/users.js';
 import { recordChange } from '../live/changes.js';
 import { lapsePlans } from './lapse.js';
 import { newSubscriptionRow, PRODUCT_ID, subscriptionOf } from './rows.js';
@@ -20,17 +21,16 @@ export const describePlan = (context) => ({
 /** Makes the plan active until `newEnd(paidUntil)`, where `paidUntil` is its end, or now if that has passed. */
 function renewPlan(db, userId, now, newEnd) {
   return db.write(async (tx) => {
-    // With a row to lock, two first payments at once take turns like any others.
-    await tx
-      .insertInto('subscriptions')
-      .values({ ...newSubscriptionRow(userId, now), active: 0 })
-      .onConflict((conflict) => conflict.column('userId').doNothing())
-      .execute();
+    await lockUser(db, tx, userId);
     // No server may have been running when the old plan ran out.
     await lapsePlans(tx, [userId], now);
-    const { expiresAt } = await db.locking(subscriptionOf(tx, userId), 'subscriptions').executeTakeFirst();
-    const plan = newSubscriptionRow(userId, newEnd(Math.max(expiresAt, now)));
-    await tx.updateTable('subscriptions').set(plan).where('userId', '=', userId).execute();
+    const current = await db.locking(subscriptionOf(tx, userId), 'subscriptions').executeTakeFirst();
+    const plan = newSubscriptionRow(userId, newEnd(Math.max(current?.expiresAt ?? now, now)));
+    await tx
+      .insertInto('subscriptions')
+      .values(plan)
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(plan))
+      .execute();
     await recordChange(tx, 'user', userId);
     return plan;
   });
