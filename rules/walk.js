@@ -13,11 +13,16 @@ export function walkRadiusMetres(minutes) {
   return (minutes * METRES_PER_MINUTE) / DETOUR_FACTOR;
 }
 
+/** "3.7", and from 10 km "12". */
+export function kilometresText(metres) {
+  const tenths = Math.round(metres / 100) / 10;
+  return tenths < WHOLE_KILOMETRES_FROM ? tenths.toFixed(1) : String(Math.round(metres / 1000));
+}
+
 /** What to show for a walk: minutes up to an hour, then the straight-line kilometres. */
 export function walkLabel(metres) {
   const minutes = walkMinutes(metres);
-  if (minutes <= LAST_LABELLED_MINUTE) return { unit: 'min', amount: String(minutes) };
-  const tenths = Math.round(metres / 100) / 10;
-  const amount = tenths < WHOLE_KILOMETRES_FROM ? tenths.toFixed(1) : String(Math.round(metres / 1000));
-  return { unit: 'km', amount };
+  return minutes <= LAST_LABELLED_MINUTE
+    ? { unit: 'min', amount: String(minutes) }
+    : { unit: 'km', amount: kilometresText(metres) };
 }

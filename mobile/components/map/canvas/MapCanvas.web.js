@@ -1,0 +1,149 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet, View } from 'react-native';
+import { useBasemapQuery } from '../../../redux/api/places';
+import { Text } from '../../Text';
+import { themedStyles, useTheme } from '../../themes/theme';
+import { Touchable } from '../../Touchable';
+import { basemapStyle } from './basemapStyle';
+import './maplibre.css';
+import { cameraOf, toMaplibreCamera, toPlace, useMaplibre } from './useMaplibre.web';
+
+// The browser's twin of MapCanvas.js, which describes the props.
+
+const MOVE_MS = 400;
+const RETRY_MS = 10_000;
+
+const MapContext = createContext(null);
+
+/** Resolves to a count that goes up with each new style, which drops the lines drawn on the last. */
+function useBasemap(map) {
+  const { colors } = useTheme();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const { data: basemap } = useBasemapQuery(undefined, { pollingInterval: hasLoaded ? 0 : RETRY_MS });
+  if (basemap && !hasLoaded) setHasLoaded(true);
+  const [styleCount, setStyleCount] = useState(0);
+  useEffect(() => {
+    if (!map) return undefined;
+    const loaded = map.on('style.load', () => setStyleCount((count) => count + 1));
+    map.setStyle(basemapStyle(basemap, colors.map), { diff: false });
+    return () => loaded.unsubscribe();
+  }, [map, basemap, colors]);
+  return { styleCount, attribution: basemap?.attribution };
+}
+
+export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGesture, onPress, children }) {
+  const styles = useStyles();
+  const container = useRef(null);
+  const wantedCamera = useRef(initialCamera);
+  const { map, Marker } = useMaplibre(container, wantedCamera, label);
+  const { styleCount, attribution } = useBasemap(map);
+
+  useImperativeHandle(ref, () => ({
+    moveTo(camera, { animated = true } = {}) {
+      wantedCamera.current = camera;
+      map?.easeTo({ ...toMaplibreCamera(camera), duration: animated ? MOVE_MS : 0 });
+    },
+  }));
+
+  useEffect(() => {
+    map?.setPadding({ top: frame.top, bottom: frame.bottom, left: 0, right: 0 }).resize();
+  }, [map, frame]);
+
+  const settle = useEffectEvent(() => onSettle?.(cameraOf(map)));
+  const startMove = useEffectEvent((event) => event.originalEvent && onGesture?.());
+  const press = useEffectEvent(({ originalEvent, lngLat }) => {
+    if (originalEvent.target === map.getCanvas()) onPress?.(toPlace(lngLat));
+  });
+  useEffect(() => {
+    if (!map) return undefined;
+    const listeners = [
+      map.on('moveend', () => settle()),
+      map.on('movestart', (event) => startMove(event)),
+      map.on('click', (event) => press(event)),
+      // A tile that fails offline is asked for again on the next move.
+      map.on('error', () => {}),
+    ];
+    return () => listeners.forEach((listener) => listener.unsubscribe());
+  }, [map]);
+
+  return (
+    <View style={styles.ground}>
+      <div ref={container} style={{ width: frame.width, height: frame.height, position: 'relative' }} />
+      {map && <MapContext value={{ map, Marker, styleCount }}>{children}</MapContext>}
+      {attribution && (
+        <Text variant="caption" color="muted" maxScale={1} style={[styles.credit, { bottom: frame.bottom }]}>
+          {attribution}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function MapMarker({ place, label, layer = 0, onPress, children }) {
+  const { map, Marker } = use(MapContext);
+  const [marker] = useState(() => new Marker({ element: document.createElement('div') }));
+  useEffect(() => {
+    marker.setLngLat([place.lon, place.lat]);
+  }, [marker, place.lon, place.lat]);
+  useEffect(() => {
+    marker.addTo(map);
+    return () => marker.remove();
+  }, [marker, map]);
+  useEffect(() => {
+    Object.assign(marker.getElement().style, { zIndex: layer, pointerEvents: onPress ? 'auto' : 'none' });
+  }, [marker, layer, onPress]);
+
+  // The list does all that the pins do, so the Tab key passes them by.
+  const content = onPress ? (
+    <Touchable aria-label={label} tabIndex={-1} onPress={onPress}>
+      {children}
+    </Touchable>
+  ) : (
+    children
+  );
+  return createPortal(content, marker.getElement());
+}
+
+export function MapDashedLine({ places, color }) {
+  const { map, styleCount } = use(MapContext);
+  const id = useId();
+  useEffect(() => {
+    if (styleCount === 0) return undefined;
+    const data = { type: 'LineString', coordinates: places.map(({ lat, lon }) => [lon, lat]) };
+    const paint = { 'line-color': color, 'line-width': 1, 'line-dasharray': [4, 3] };
+    map.addLayer({ id, type: 'line', source: { type: 'geojson', data }, paint });
+    return () => {
+      if (map.style && map.getLayer(id)) map.removeLayer(id).removeSource(id);
+    };
+  }, [map, styleCount, id, places, color]);
+  return null;
+}
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  ground: {
+    ...StyleSheet.absoluteFillObject,
+    zIndex: 0,
+    overflow: 'hidden',
+    backgroundColor: colors.map.land,
+  },
+  credit: {
+    position: 'absolute',
+    zIndex: 10,
+    left: space.md,
+    marginBottom: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tag,
+    backgroundColor: colors.glass,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,1 @@
+export const map = { title: 'Harita', label: 'Harita' };

@@ -1,0 +1,24 @@
+// These ship untranspiled, or as ES modules only.
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+const forPlatform = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(forPlatform), testTimeout: 60_000 };

@@ -1,0 +1,3 @@
+import { sessionReducer } from './slices/session.slice';
+
+export const customerReducers = { session: sessionReducer };

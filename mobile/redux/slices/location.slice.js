@@ -1,0 +1,58 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { distanceMetres } from '../../../rules/geo.js';
+
+const JITTER_METRES = 20;
+/** Past this, a fix can be out by two minutes' walk or more. */
+const ROUGH_FROM_METRES = 100;
+
+function hasReallyMoved(position, fix) {
+  if (fix.accuracy < position.accuracy / 2 && position.accuracy > JITTER_METRES) return true;
+  if (position.accuracy > ROUGH_FROM_METRES && fix.accuracy <= ROUGH_FROM_METRES) return true;
+  return distanceMetres(position, fix) >= Math.max(JITTER_METRES, fix.accuracy);
+}
+
+const slice = createSlice({
+  name: 'location',
+  initialState: {
+    /** checking, unasked, denied, blocked (denied for good), servicesOff or granted. */
+    access: 'checking',
+    /** The latest { lat, lon, accuracy }, which the dot follows. */
+    fix: null,
+    /** The latest fix that was more than jitter. Minutes and order follow this. */
+    position: null,
+    isFixOverdue: false,
+  },
+  reducers: {
+    accessChanged(state, { payload: access }) {
+      state.access = access;
+      if (access !== 'granted') Object.assign(state, { fix: null, position: null, isFixOverdue: false });
+    },
+    fixReceived(state, { payload: fix }) {
+      state.fix = fix;
+      state.isFixOverdue = false;
+      if (!state.position || hasReallyMoved(state.position, fix)) state.position = fix;
+    },
+    fixOverdue: (state) => ({ ...state, fix: null, position: null, isFixOverdue: true }),
+  },
+});
+
+export const { accessChanged, fixReceived, fixOverdue } = slice.actions;
+export const locationReducer = slice.reducer;
+
+export const selectAccess = (state) => state.location.access;
+export const selectFix = (state) => state.location.fix;
+export const selectPosition = (state) => state.location.position;
+
+/** Where walks start: the user, or else the map's centre. Null before either is known. */
+export const selectOrigin = (state) => state.location.position ?? state.nearby.view?.camera ?? null;
+
+/** How far to trust the minutes: exact, rough, or centre for minutes from the map's centre. */
+export function selectOriginKind({ location: { position } }) {
+  if (!position) return 'centre';
+  return position.accuracy > ROUGH_FROM_METRES ? 'rough' : 'exact';
+}
+
+export function selectMetresTo(state, place) {
+  const origin = selectOrigin(state);
+  return origin && distanceMetres(origin, place);
+}
