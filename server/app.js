@@ -7,6 +7,7 @@ import { drainOnClose } from './http/drain.js';
 import { createHttpServer } from './http/server.js';
 import { webApp } from './http/webApp.js';
 import { ChangeFeed } from './live/ChangeFeed.js';
+import { holdRequestsWhileBehind } from './live/freshness.js';
 import { Timekeeper } from './live/Timekeeper.js';
 
 const systemClock = { now: () => Date.now() };
@@ -21,10 +22,7 @@ const OPENAPI = {
 async function features(app) {
   const { timekeeper } = app.context;
   guardRoutes(app);
-  app.addHook('onRequest', (request, reply, done) => {
-    if (timekeeper.isBehind) timekeeper.catchUp().then(() => done(), done);
-    else done();
-  });
+  holdRequestsWhileBehind(app, timekeeper);
   await app.register(autoload, {
     dir: fileURLToPath(new URL('.', import.meta.url)),
     matchFilter: (path) => path.endsWith('/routes.js'),
