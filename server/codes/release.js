@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { recordChanges } from '../live/changes.js';
 import { IS_OPEN } from './queries.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 400;
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))];
 

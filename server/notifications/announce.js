@@ -25,6 +25,7 @@ async function pushToFollowersAfter(tx, offer, afterUserId, now) {
       order by "userId" limit ${sql.lit(FOLLOWERS_PER_BATCH)}
     ) as batch`.execute(tx);
   const [{ lastUserId }] = rows;
+  // With the time in its `where`, PostgreSQL may count through the index by age, which is quadratic here.
   await sql`
     insert into pushes ("userId", "cafeId", "offerId", "createdAt")
     select follower."userId", follower."cafeId", ${offer.id}, ${now}
@@ -33,9 +34,8 @@ async function pushToFollowersAfter(tx, offer, afterUserId, now) {
       and follower."userId" > ${afterUserId} and follower."userId" <= ${lastUserId}
       and (select "notifyEnabled" from users where users.id = follower."userId") = 1
       and (
-        select count(*) from pushes
-        where pushes."userId" = follower."userId" and pushes."cafeId" = follower."cafeId"
-          and pushes."createdAt" > ${now - DAY}
+        select count(*) filter (where pushes."cafeId" = follower."cafeId" and pushes."createdAt" > ${now - DAY})
+        from pushes where pushes."userId" = follower."userId"
       ) < ${MAX_PUSHES_A_DAY}`.execute(tx);
   return lastUserId;
 }

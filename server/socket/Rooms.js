@@ -2,6 +2,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { findPushes } from '../notifications/pushes.js';
 
 const IDS_PER_QUERY = 500;
+const MAX_SOCKETS_A_USER = 20;
 
 async function inBatches(items, work) {
   for (let start = 0; start < items.length; start += IDS_PER_QUERY) {
@@ -36,6 +37,8 @@ export class Rooms {
       room.delete(socket);
       if (room.size === 0) this.#socketsByUser.delete(userId);
     });
+    const [oldest] = room;
+    if (room.size > MAX_SOCKETS_A_USER) oldest.disconnect(true);
     this.#enqueue(() => this.#tellOfChange([socket]));
   }
 

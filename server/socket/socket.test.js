@@ -117,6 +117,16 @@ test("connections are limited for each address, which a trusted proxy's header g
   assert.equal(await connectsFrom('192.0.2.2'), true);
 });
 
+test("an account's twenty-first socket takes the place of its oldest", async (t) => {
+  const server = await serverFor(t);
+  const [address, user] = [await server.listen(), await server.addUser()];
+  const oldest = await connect(t, address, user);
+  const others = await Promise.all(Array.from({ length: 19 }, () => connect(t, address, user)));
+  assert.ok(oldest.connected);
+  await hears(oldest, 'disconnect', () => connect(t, address, user));
+  assert.ok(others.every((socket) => socket.connected));
+});
+
 // A polite close would wait 30 seconds.
 test('a phone that never answers does not hold up shutdown', { timeout: 20_000 }, async () => {
   const server = await createTestServer();
