@@ -3,7 +3,7 @@ import { HOUR, SECOND } from '../../rules/time.js';
 import { CafeIndex } from './tree/CafeIndex.js';
 
 // Few enough that the requests which wait behind one batch do not notice.
-const BATCH_SIZE = 200;
+export const BATCH_SIZE = 200;
 // A clock that is put back by less than this needs no reload.
 const KEEP_ENDED_FOR = HOUR;
 const RETRY_MS = SECOND;
@@ -11,6 +11,15 @@ const RETRY_MS = SECOND;
 const subjectsOf = (changes, wanted) => [
   ...new Set(changes.filter(({ kind }) => kind === wanted).map(({ subject }) => subject)),
 ];
+
+function byCafe(offers) {
+  const groups = new Map();
+  for (const offer of offers) {
+    if (!groups.has(offer.cafeId)) groups.set(offer.cafeId, []);
+    groups.get(offer.cafeId).push(offer);
+  }
+  return groups;
+}
 
 /** Keeps the index level with the database. */
 export class Catalogue {
@@ -21,14 +30,20 @@ export class Catalogue {
   /** Offers that ended by this time may be missing from the index. */
   #forgottenUntil = -Infinity;
   #lastStep = Promise.resolve();
-  #reloads = 0;
+  #backgroundWalk = null;
   #rewinding = null;
-  #isClosed = false;
 
   constructor({ db, clock, log }) {
     this.#db = db;
     this.#clock = clock;
     this.#log = log;
+  }
+
+  /** Reads every café, a batch at a time. */
+  async load() {
+    const walk = this.#startWalk();
+    while (await this.#readNextBatch(walk)) await nextTurn();
+    this.#settle();
   }
 
   /** Takes in rows of the change feed. */
@@ -45,59 +60,59 @@ export class Catalogue {
 
   /** Brings back the offers that had ended before the clock was put back. */
   rewind() {
-    return (this.#rewinding ??= this.#readAgainFromNow().finally(() => {
+    const readAgain = async () => {
+      await this.load();
+      this.#forgottenUntil = this.#clock.now() - KEEP_ENDED_FOR;
+    };
+    return (this.#rewinding ??= readAgain().finally(() => {
       this.#rewinding = null;
     }));
   }
 
-  async #readAgainFromNow() {
-    const earliest = this.#clock.now() - KEEP_ENDED_FOR;
-    await this.reload();
-    this.#forgottenUntil = Math.max(earliest, this.#clock.now() - KEEP_ENDED_FOR);
-  }
-
-  /** Reads every café again, a batch at a time, while the index goes on answering. */
-  async reload() {
-    const walk = this.#startWalk();
-    while (await this.#readNextBatch(walk)) await nextTurn();
+  close() {
+    this.#backgroundWalk = null;
+    return this.#lastStep;
   }
 
   /** Waits for the first batch only: a small catalogue is right at once, and a large one holds nobody up. */
   async #reloadInBackground() {
     const walk = this.#startWalk();
-    const thisReload = ++this.#reloads;
-    const finish = async () => {
-      for (let hasMore = true; hasMore && thisReload === this.#reloads; await nextTurn()) {
-        hasMore = await this.#readNextBatch(walk).catch((error) => {
-          this.#log.error({ err: error }, 'Cannot read the cafés');
-          return sleep(RETRY_MS, true, { ref: false });
-        });
-      }
-    };
-    if (await this.#readNextBatch(walk)) finish();
+    const hasMore = await this.#readNextBatch(walk);
+    this.#backgroundWalk = hasMore ? walk : null;
+    if (hasMore) this.#finishUnlessReplaced(walk);
   }
 
-  close() {
-    this.#isClosed = true;
-    return this.#lastStep;
+  async #finishUnlessReplaced(walk) {
+    for (let hasMore = true; hasMore && walk === this.#backgroundWalk; await nextTurn()) {
+      try {
+        hasMore = await this.#readNextBatch(walk);
+        this.#settle();
+      } catch (error) {
+        this.#log.error({ err: error }, 'Cannot read the cafés');
+        await sleep(RETRY_MS, null, { ref: false });
+      }
+    }
+  }
+
+  /** Does the tree's pending work now, so that it cannot pile up for one unlucky request. */
+  #settle() {
+    this.index.rootAt(this.#clock.now());
   }
 
   #startWalk() {
-    return { lastId: '', unseen: new Set(this.index.cafeIds()) };
+    return { lastId: '', startVersion: this.index.version };
   }
 
   /** Resolves to whether more is left. */
   #readNextBatch(walk) {
     return this.#inTurn(async () => {
-      if (this.#isClosed) return false;
       const query = this.#activeCafes().where('id', '>', walk.lastId).orderBy('id').limit(BATCH_SIZE);
       const cafes = await query.execute();
       await this.#putCafes(cafes);
-      for (const { id } of cafes) walk.unseen.delete(id);
       walk.lastId = cafes.at(-1)?.id;
-      if (cafes.length === BATCH_SIZE) return true;
-      for (const id of walk.unseen) this.index.removeCafe(id);
-      return false;
+      const hasMore = cafes.length === BATCH_SIZE;
+      if (!hasMore) this.index.removeCafesUpTo(walk.startVersion);
+      return hasMore;
     });
   }
 
@@ -112,6 +127,7 @@ export class Catalogue {
     for (let start = 0; start < ids.length; start += BATCH_SIZE) {
       if (start > 0) await nextTurn();
       await this.#inTurn(() => read(ids.slice(start, start + BATCH_SIZE)));
+      this.#settle();
     }
   }
 
@@ -119,6 +135,7 @@ export class Catalogue {
     return this.#db.read.selectFrom('cafes').selectAll().where('status', '=', 'active');
   }
 
+  /** Returns the time up to which ended offers may be dropped. */
   #forgetEnded() {
     const until = this.#clock.now() - KEEP_ENDED_FOR;
     this.#forgottenUntil = Math.max(this.#forgottenUntil, until);
@@ -134,21 +151,21 @@ export class Catalogue {
 
   async #putCafes(cafes) {
     if (cafes.length === 0) return;
-    const offersByCafe = new Map(cafes.map(({ id }) => [id, []]));
+    const ids = cafes.map(({ id }) => id);
     const offers = await this.#db.read
       .selectFrom('offers')
       .selectAll()
-      .where('cafeId', 'in', [...offersByCafe.keys()])
+      .where('cafeId', 'in', ids)
       .where('endsAt', '>', this.#forgetEnded())
       .where('status', '=', 'live')
       .execute();
-    for (const offer of offers) offersByCafe.get(offer.cafeId).push(offer);
-    for (const cafe of cafes) this.index.putCafe(cafe, offersByCafe.get(cafe.id));
+    const offersByCafe = byCafe(offers);
+    for (const cafe of cafes) this.index.putCafe(cafe, offersByCafe.get(cafe.id) ?? []);
   }
 
   async #readOffers(ids) {
     const offers = await this.#db.read.selectFrom('offers').selectAll().where('id', 'in', ids).execute();
     const forgetUntil = this.#forgetEnded();
-    for (const offer of offers) this.index.putOffer(offer, forgetUntil);
+    for (const [cafeId, rows] of byCafe(offers)) this.index.putOffers(cafeId, rows, forgetUntil);
   }
 }

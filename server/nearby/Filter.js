@@ -1,12 +1,16 @@
 import { boxCentre, boxContains, distanceMetres } from '../../rules/geo.js';
-import { beginsWords, searchWords } from '../../rules/search.js';
+import { searchWords } from '../../rules/search.js';
 import { walkMinutes, walkRadiusMetres } from '../../rules/walk.js';
+import { Search } from './Search.js';
 import { categoryBits, kindsOf } from './tree/kinds.js';
-import { CHORD_TOLERANCE, chordLength, chordOfMetres, unitVector } from './tree/sphere.js';
+import { CHORD_TOLERANCE, chordOfMetres, unitVector } from './tree/sphere.js';
 
-/** A query's box and filters as tests on the tree. It must agree with `passesFilters` in rules/. */
+/** A query's box and filters as tests on the index at one time. It must agree with `passesFilters` in rules/. */
 export class Filter {
-  constructor({ bbox, near = boxCentre(bbox), category, payment, openNow = false, maxWalk, q }) {
+  constructor(index, { bbox, near = boxCentre(bbox), category, payment, openNow = false, maxWalk, q }, now) {
+    const typedWords = q ? [...new Set(searchWords(q))] : [];
+    this.root = index.rootAt(now);
+    this.now = now;
     this.box = bbox;
     this.near = near;
     this.origin = unitVector(near);
@@ -14,16 +18,22 @@ export class Filter {
     this.kinds = kindsOf(category, payment);
     this.openNow = openNow;
     this.maxWalk = maxWalk;
-    this.reach = maxWalk ? chordOfMetres(walkRadiusMetres(maxWalk)) + CHORD_TOLERANCE : Infinity;
-    this.words = q ? [...new Set(searchWords(q))] : [];
+    this.reach = maxWalk ? chordOfMetres(walkRadiusMetres(maxWalk)) : Infinity;
+    this.search = typedWords.length > 0 ? new Search(typedWords, index.vocabulary) : null;
+  }
+
+  /** Quads that between them hold everything that passes: the root, or just the leaves that have a rare word. */
+  startingQuads() {
+    const cafes = this.search?.cafes;
+    return cafes ? [...new Set(cafes.map(({ leaf }) => leaf))] : [this.root];
   }
 
   /** False only if nothing in the quad can pass. */
   mayPassQuad(quad) {
     return (
-      this.#hasKind(quad) &&
+      ((this.openNow ? quad.openKinds : quad.kinds) & this.kinds) !== 0 &&
       this.#overlaps(quad) &&
-      (!this.maxWalk || quad.chordFrom(this.origin) <= this.reach)
+      (!this.maxWalk || quad.chordFrom(this.origin) <= this.reach + CHORD_TOLERANCE)
     );
   }
 
@@ -34,25 +44,30 @@ export class Filter {
     return west <= east ? quad.west >= west && quad.east <= east : quad.west >= west || quad.east <= east;
   }
 
-  /** All but the tests of `passesOffer`. */
-  passesCafe(cafe) {
-    return this.#hasKind(cafe) && boxContains(this.box, cafe) && (!this.maxWalk || this.#isInReach(cafe));
-  }
-
-  passesOffer(offer, cafe) {
+  /** Whether the café passes, with at least one of its offers. */
+  passesCafe(block, cafe) {
     return (
-      (this.categories & (1 << offer.categoryIndex)) !== 0 &&
-      (this.words.length === 0 || beginsWords(this.words, [...offer.words, ...cafe.words]))
+      (block.kindsOf(cafe, this.openNow) & this.kinds) !== 0 &&
+      boxContains(this.box, block.point(cafe)) &&
+      (!this.maxWalk || this.#isInReach(block, cafe)) &&
+      (!this.search || this.#hasMatch(block, cafe))
     );
   }
 
-  chordTo({ x, y, z }) {
-    const { origin } = this;
-    return chordLength(x - origin.x, y - origin.y, z - origin.z);
+  /** For an offer of a café that passes. */
+  passesOffer(block, offer) {
+    return (
+      (this.categories & (1 << block.categoryIndex(offer))) !== 0 &&
+      block.isRunning(offer, this.now) &&
+      (!this.search || block.matches(offer, this.search))
+    );
   }
 
-  #hasKind(part) {
-    return ((this.openNow ? part.openKinds : part.kinds) & this.kinds) !== 0;
+  #hasMatch(block, cafe) {
+    for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
+      if (this.passesOffer(block, offer)) return true;
+    }
+    return false;
   }
 
   #overlaps(quad) {
@@ -61,7 +76,9 @@ export class Filter {
     return west <= east ? quad.east >= west && quad.west <= east : quad.east >= west || quad.west <= east;
   }
 
-  #isInReach(cafe) {
-    return walkMinutes(distanceMetres(this.near, cafe)) <= this.maxWalk;
+  #isInReach(block, cafe) {
+    const beyond = block.chordFrom(cafe, this.origin) - this.reach;
+    if (Math.abs(beyond) > CHORD_TOLERANCE) return beyond < 0;
+    return walkMinutes(distanceMetres(this.near, block.point(cafe))) <= this.maxWalk;
   }
 }

@@ -8,21 +8,25 @@ export class Tally {
   south = Infinity;
   east = -Infinity;
   north = -Infinity;
-  /** Any one of the cafés, and one of its offers. */
-  cafe = null;
-  offer = null;
+  // Where to find any one of the cafés, and one of its offers.
+  block = null;
+  cafe = 0;
+  offer = 0;
 
-  addCafe(cafe, offer) {
+  addCafe(block, cafe, offer) {
+    const { lat, lon } = block.point(cafe);
     this.cafeCount += 1;
+    this.block = block;
     this.cafe = cafe;
     this.offer = offer;
-    this.#extendTo(cafe.lon, cafe.lat, cafe.lon, cafe.lat);
+    this.#extendTo(lon, lat, lon, lat);
   }
 
   addTally(other) {
     for (let index = 0; index < CATEGORIES.length; index += 1) this.counts[index] += other.counts[index];
     if (other.cafeCount === 0) return;
     this.cafeCount += other.cafeCount;
+    this.block = other.block;
     this.cafe = other.cafe;
     this.offer = other.offer;
     this.#extendTo(other.west, other.south, other.east, other.north);

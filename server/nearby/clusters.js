@@ -1,4 +1,5 @@
 import { latToY, lonToX } from '../../rules/mercator.js';
+import { keyWithinView } from './tree/grid.js';
 
 /** Pins are up to 44 points wide, and a badge juts out a little. */
 const PIN_GAP = 48;
@@ -53,8 +54,7 @@ class PinBoard {
     const across = this.#across;
     const column = (Math.floor((x / this.#width) * across) + right + across) % across;
     const row = Math.floor((y / this.#width) * across) + down;
-    // Buckets that share a key are too far apart to be in one view.
-    return (column & 0x3fff) | ((row & 0x3fff) << 14);
+    return keyWithinView(column, row);
   }
 }
 

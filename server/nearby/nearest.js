@@ -2,75 +2,82 @@ import FlatQueue from 'flatqueue';
 import { distanceMetres } from '../../rules/geo.js';
 import { compareNearest, LIST_LIMIT } from '../../rules/offers.js';
 import { Filter } from './Filter.js';
-import { Quad } from './tree/Quad.js';
 import { CHORD_TOLERANCE } from './tree/sphere.js';
 
 /** Hands out the cafés that pass a filter, nearest first, opening only the quads that it must. */
 class NearestCafes {
-  #queue = new FlatQueue();
+  #quads = new FlatQueue();
+  #cafes = new FlatQueue();
   #filter;
 
-  constructor(root, filter) {
+  constructor(filter) {
     this.#filter = filter;
-    this.#queue.push(root, 0);
+    this.#queueQuads(filter.startingQuads());
   }
 
-  /** The next café, with any that are too close to it in distance for chords to tell apart. */
+  /** The next café as { block, cafe }, with any whose distance is too like its own for chords to tell. */
   next() {
-    const queue = this.#queue;
-    const cafes = [];
-    let tiedUpTo = Infinity;
-    while (queue.length > 0 && queue.peekValue() <= tiedUpTo) {
-      const chord = queue.peekValue();
-      const part = queue.pop();
-      if (part instanceof Quad) {
-        this.#open(part);
+    const [quads, cafes] = [this.#quads, this.#cafes];
+    const tied = [];
+    for (let tiedUpTo = Infinity; ;) {
+      const quadChord = quads.length > 0 ? quads.peekValue() : Infinity;
+      const cafeChord = cafes.length > 0 ? cafes.peekValue() : Infinity;
+      if (Math.min(quadChord, cafeChord) >= tiedUpTo) return tied;
+      if (quadChord <= cafeChord) {
+        this.#open(quads.pop());
       } else {
-        cafes.push(part);
-        tiedUpTo = chord + CHORD_TOLERANCE;
+        tied.push(cafes.pop());
+        tiedUpTo = cafeChord + CHORD_TOLERANCE;
       }
     }
-    return cafes;
   }
 
-  #open({ children, cafes }) {
+  #open({ children, block }) {
+    if (children) this.#queueQuads(children);
+    else this.#queueCafes(block);
+  }
+
+  #queueQuads(quads) {
     const filter = this.#filter;
-    if (children) {
-      for (const quad of children) {
-        if (filter.mayPassQuad(quad)) this.#queue.push(quad, quad.chordFrom(filter.origin));
-      }
-    } else {
-      for (const cafe of cafes) if (filter.passesCafe(cafe)) this.#queue.push(cafe, filter.chordTo(cafe));
+    for (const quad of quads)
+      if (filter.mayPassQuad(quad)) this.#quads.push(quad, quad.chordFrom(filter.origin));
+  }
+
+  #queueCafes(block) {
+    const filter = this.#filter;
+    for (let cafe = 0; cafe < block.cafeCount; cafe += 1) {
+      if (filter.passesCafe(block, cafe))
+        this.#cafes.push({ block, cafe }, block.chordFrom(cafe, filter.origin));
     }
   }
 }
 
-function takeFromOne(found, cafe, filter, limit) {
-  const { offers, cafes } = found;
-  const before = offers.length;
-  for (const offer of cafe.visible) {
-    if (filter.passesOffer(offer, cafe) && offers.push(offer) === limit) break;
+function takeFromOne(found, { block, cafe }, filter, limit) {
+  found.cafes.push(block.cafeJson[cafe]);
+  for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
+    if (filter.passesOffer(block, offer) && found.offers.push(block.offerJson[offer]) === limit) return;
   }
-  if (offers.length > before) cafes.push(cafe);
 }
 
 function takeFromTied(found, tied, filter, limit) {
-  const entries = tied.flatMap((cafe) => {
-    const metres = distanceMetres(filter.near, cafe);
-    return cafe.visible
-      .filter((offer) => filter.passesOffer(offer, cafe))
-      .map((offer) => ({ offer, cafe, metres }));
-  });
+  const entries = [];
+  for (const { block, cafe } of tied) {
+    const metres = distanceMetres(filter.near, block.point(cafe));
+    for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
+      if (filter.passesOffer(block, offer))
+        entries.push({ offer: block.offers[offer], cafe: block.cafes[cafe], metres });
+    }
+  }
   const taken = entries.sort(compareNearest).slice(0, limit - found.offers.length);
-  found.offers.push(...taken.map(({ offer }) => offer));
-  found.cafes.push(...new Set(taken.map(({ cafe }) => cafe)));
+  for (const { offer } of taken) found.offers.push(offer.json);
+  for (const cafe of new Set(taken.map((entry) => entry.cafe))) found.cafes.push(cafe.json);
 }
 
-/** The nearest offers that pass the query, and each of their cafés once. */
+/** The JSON of the nearest `offers` that pass the query, and of each of their `cafes` once. */
 export function findNearest(index, query, now) {
   const { limit = LIST_LIMIT } = query;
-  const filter = new Filter(query);
-  const nearestCafes = new NearestCafes(index.rootAt(now), filter);
+  const filter = new Filter(index, query, now);
+  const nearestCafes = new NearestCafes(filter);
   const found = { offers: [], cafes: [] };
   while (found.offers.length < limit) {
     const tied = nearestCafes.next();

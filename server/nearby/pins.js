@@ -46,19 +46,19 @@ function boundsOf(sum, cells) {
 function describePin({ lat, lon, cells }, level, category) {
   const [{ column, row, tally }] = cells;
   const sum = cells.length === 1 ? tally : sumOf(cells);
-  const { cafeCount, cafe, offer } = sum;
+  const { cafeCount, block, cafe, offer } = sum;
   const { named: counts, total: offerCount } = describeCounts(sum, category);
-  const isCluster = cafeCount > 1;
+  const cafeId = cafeCount === 1 ? block.cafes[cafe].id : undefined;
   return {
-    id: isCluster ? `${level}/${column}/${row}` : cafe.id,
+    id: cafeId ?? `${level}/${column}/${row}`,
     lat,
     lon,
     offerCount,
     cafeCount,
     counts,
-    cafeId: isCluster ? undefined : cafe.id,
-    offerId: offerCount === 1 ? offer.id : undefined,
-    bounds: isCluster ? boundsOf(sum, cells) : undefined,
+    cafeId,
+    offerId: offerCount === 1 ? block.offers[offer].id : undefined,
+    bounds: cafeId ? undefined : boundsOf(sum, cells),
   };
 }
 
@@ -66,7 +66,7 @@ function describePin({ lat, lon, cells }, level, category) {
 export function findPins(index, query, now) {
   const width = worldPoints(zoomThatFits(query));
   const level = Math.ceil(Math.log2(width / MAX_CELL_POINTS));
-  const cells = countCells(index.rootAt(now), query, level);
+  const cells = countCells(index, query, now, level);
   const occupied = cells.filter(({ tally }) => tally.cafeCount > 0);
   const sum = sumOf(cells);
   return {

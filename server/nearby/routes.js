@@ -11,7 +11,7 @@ export default async function nearbyRoutes(app) {
   const { clock, feed } = app.context;
   const catalogue = new Catalogue(app.context);
   feed.subscribe((changes) => catalogue.apply(changes));
-  await catalogue.reload();
+  await catalogue.load();
   app.addHook('preClose', () => catalogue.close());
   app.addHook('preHandler', (request, reply, done) => {
     if (catalogue.covers(clock.now())) done();

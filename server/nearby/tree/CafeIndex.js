@@ -1,23 +1,28 @@
 import { IndexedCafe } from './IndexedCafe.js';
 import { Quad } from './Quad.js';
 import { Schedule } from './Schedule.js';
+import { Vocabulary } from './Vocabulary.js';
 
 /** Every active café in a quadtree that changes in place, so that it never has to be rebuilt. */
 export class CafeIndex {
-  #root = new Quad(0, { column: 0, row: 0 });
+  vocabulary = new Vocabulary();
+  /** Counts up with each café that is put. */
+  version = 0;
+  #root = new Quad(null, { column: 0, row: 0 });
+  /** In the order that they were put. */
   #cafes = new Map();
   #schedules = new Map();
   #time = -Infinity;
 
-  cafeIds() {
-    return this.#cafes.keys();
-  }
-
   /** Adds or replaces a café, with all its offers. */
   putCafe(row, offerRows) {
     this.removeCafe(row.id);
-    const cafe = new IndexedCafe(row, offerRows, this.#scheduleFor(row.hours));
+    const { vocabulary } = this;
+    const schedule = this.#scheduleFor(row.hours);
+    const cafe = new IndexedCafe(row, { schedule, vocabulary, version: ++this.version });
+    cafe.putOffers(offerRows, vocabulary);
     this.#cafes.set(cafe.id, cafe);
+    vocabulary.addCafe(cafe);
     this.#root.add(cafe);
   }
 
@@ -25,15 +30,26 @@ export class CafeIndex {
     const cafe = this.#cafes.get(id);
     if (!cafe) return;
     this.#cafes.delete(id);
-    this.#root.remove(cafe);
+    this.vocabulary.removeCafe(cafe);
+    cafe.leaf.remove(cafe);
   }
 
-  /** An offer of a café that is not here, being suspended, is left out. */
-  putOffer(row, forgetUntil) {
-    const cafe = this.#cafes.get(row.cafeId);
+  /** Removes the cafés that have not been put since the index had this `version`. */
+  removeCafesUpTo(version) {
+    for (const cafe of this.#cafes.values()) {
+      if (cafe.version > version) return;
+      this.removeCafe(cafe.id);
+    }
+  }
+
+  /** Offers of a café that is not here, being suspended, are left out. */
+  putOffers(cafeId, rows, forgetUntil) {
+    const cafe = this.#cafes.get(cafeId);
     if (!cafe) return;
-    cafe.putOffer(row, forgetUntil);
-    this.#root.markChanged(cafe);
+    this.vocabulary.removeCafe(cafe);
+    cafe.putOffers(rows, this.vocabulary, forgetUntil);
+    this.vocabulary.addCafe(cafe);
+    cafe.leaf.markChanged();
   }
 
   /** The tree's root, with what is visible at `now`. */

@@ -1,14 +1,15 @@
+import { Block } from './Block.js';
 import { atLevel, LAST_LEVEL } from './grid.js';
-import { chordLength } from './sphere.js';
+import { chordLength, unitVector } from './sphere.js';
 
-const LEAF_SIZE = 16;
+const LEAF_SIZE = 32;
 
-/** One cell of the grid: a leaf with its `cafes`, or a branch with up to four `children`. */
+/** One cell of the grid: a leaf with its cafés in a `block`, or a branch with up to four `children`. */
 export class Quad {
-  cafes = [];
   children = null;
+  block = null;
 
-  // What is visible inside, as of the last `moveTo`.
+  // What is visible inside, as of the last `moveTo`, and when that next changes.
   kinds = 0;
   openKinds = 0;
   changesAt = -Infinity;
@@ -27,39 +28,45 @@ export class Quad {
   maxY = -Infinity;
   maxZ = -Infinity;
 
+  #cafes = [];
+  #parent;
+
   /** `column` and `row` are those of any spot inside. */
-  constructor(level, { column, row }) {
-    this.level = level;
+  constructor(parent, { column, row }) {
+    this.#parent = parent;
+    this.level = parent ? parent.level + 1 : 0;
     this.column = column;
     this.row = row;
   }
 
-  add(cafe) {
-    this.#extendTo(cafe);
-    this.changesAt = -Infinity;
+  add(cafe, vector = unitVector(cafe)) {
+    this.#extendTo(cafe, vector);
     if (this.children) {
-      this.#childFor(cafe).add(cafe);
-    } else {
-      this.cafes.push(cafe);
-      if (this.cafes.length > LEAF_SIZE && this.level < LAST_LEVEL) this.#split();
+      this.#childFor(cafe).add(cafe, vector);
+      return;
     }
+    cafe.leaf = this;
+    this.#cafes.push(cafe);
+    this.markChanged();
+    if (this.#cafes.length > LEAF_SIZE && this.level < LAST_LEVEL) this.#split();
   }
 
+  /** Call it on the café's leaf. */
   remove(cafe) {
-    const { cafes } = this.markChanged(cafe);
-    cafes.splice(cafes.indexOf(cafe), 1);
+    this.#cafes.splice(this.#cafes.indexOf(cafe), 1);
+    this.markChanged();
   }
 
-  /** Has the next `moveTo` look at this café's leaf again, and returns the leaf. */
-  markChanged(cafe) {
-    this.changesAt = -Infinity;
-    return this.children ? this.#childFor(cafe).markChanged(cafe) : this;
+  /** Has the next `moveTo` copy this leaf's cafés again. */
+  markChanged() {
+    this.block = null;
+    for (let quad = this; quad; quad = quad.#parent) quad.changesAt = -Infinity;
   }
 
   /** Brings what is visible up to `now`, visiting only what has changed, or all of it for an earlier time. */
   moveTo(now, isEarlier) {
     let [kinds, openKinds, changesAt] = [0, 0, Infinity];
-    for (const part of this.children ?? this.cafes) {
+    for (const part of this.children ?? [(this.block ??= new Block(this.#cafes))]) {
       if (isEarlier || now >= part.changesAt) part.moveTo(now, isEarlier);
       kinds |= part.kinds;
       openKinds |= part.openKinds;
@@ -80,7 +87,7 @@ export class Quad {
     );
   }
 
-  #extendTo({ lat, lon, x, y, z }) {
+  #extendTo({ lat, lon }, { x, y, z }) {
     this.west = Math.min(this.west, lon);
     this.south = Math.min(this.south, lat);
     this.east = Math.max(this.east, lon);
@@ -94,18 +101,17 @@ export class Quad {
   }
 
   #childFor(cafe) {
-    const level = this.level + 1;
     for (const child of this.children) {
-      if (atLevel((child.column ^ cafe.column) | (child.row ^ cafe.row), level) === 0) return child;
+      if (atLevel((child.column ^ cafe.column) | (child.row ^ cafe.row), child.level) === 0) return child;
     }
-    const child = new Quad(level, cafe);
+    const child = new Quad(this, cafe);
     this.children.push(child);
     return child;
   }
 
   #split() {
-    const { cafes } = this;
-    this.cafes = null;
+    const cafes = this.#cafes;
+    this.#cafes = null;
     this.children = [];
     for (const cafe of cafes) this.#childFor(cafe).add(cafe);
   }

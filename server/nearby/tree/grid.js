@@ -11,3 +11,6 @@ export const spotOf = ({ lat, lon }) => ({ column: toSpot(lonToX(lon)), row: toS
 
 /** The column or row, at `level`, that holds this column or row of spots. */
 export const atLevel = (spot, level) => spot >> (LAST_LEVEL - level);
+
+/** One small integer for a column and a row. Places that share it are too far apart to be in one view. */
+export const keyWithinView = (column, row) => (column & 0x3fff) | ((row & 0x3fff) << 14);
