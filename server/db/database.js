@@ -24,14 +24,16 @@ async function retryingLockConflicts(attempt) {
 class Database extends EventEmitter {
   #writer;
   #withMigrator;
+  #close;
 
-  constructor({ engine, reader, writer, withMigrator }) {
+  constructor({ engine, reader, writer, withMigrator, close }) {
     super();
     this.engine = engine;
     /** Kysely, for reads outside a transaction. */
     this.read = reader;
     this.#writer = writer;
     this.#withMigrator = withMigrator;
+    this.#close = close;
   }
 
   /** Runs `work(tx)` as one transaction. It may run again after a conflict, so it must touch only `tx`. */
@@ -51,8 +53,7 @@ class Database extends EventEmitter {
   }
 
   async close() {
-    await this.read.destroy();
-    if (this.#writer !== this.read) await this.#writer.destroy();
+    await this.#close();
   }
 }
 

@@ -38,10 +38,12 @@ function connect(url, silenceLimitMs) {
 
 /** Reads have a pool of their own, so that the map never queues behind claims that wait for one row. */
 export function openPostgres(url, { silenceLimitMs = SILENCE_LIMIT_MS } = {}) {
+  const [reader, writer] = [connect(url, silenceLimitMs), connect(url, silenceLimitMs)];
   return {
     engine: 'postgres',
-    reader: connect(url, silenceLimitMs),
-    writer: connect(url, silenceLimitMs),
+    reader,
+    writer,
+    close: () => Promise.all([reader.destroy(), writer.destroy()]),
     // A migration may be one long statement, or wait for another server's.
     withMigrator(work) {
       const connection = connect(url, NO_LIMIT);

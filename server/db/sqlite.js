@@ -51,7 +51,6 @@ class TransactionalAdapter extends SqliteAdapter {
 function withStatementCache(connection) {
   const statements = new Map();
   return {
-    close: () => connection.close(),
     // Kysely reads this to learn that SQLite has rolled back by itself, as it does on a full disk.
     get inTransaction() {
       return connection.inTransaction;
@@ -76,8 +75,12 @@ function connect(path, waitMs) {
     connection.close();
     throw error;
   }
+  return connection;
+}
+
+function withKysely(connection) {
   const dialect = Object.assign(new SqliteDialect(), {
-    createDriver: () => new CarefulDriver(withStatementCache(connection), fileCheckFor(path)),
+    createDriver: () => new CarefulDriver(withStatementCache(connection), fileCheckFor(connection.name)),
     createAdapter: () => new TransactionalAdapter(),
   });
   return new Kysely({ dialect });
@@ -86,7 +89,15 @@ function connect(path, waitMs) {
 /** A file gets two connections, so that reads go on while a transaction is open. */
 export function openSqlite(path) {
   if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: OWNER_ONLY });
-  const writer = connect(path, WRITER_WAIT_MS);
-  const reader = path === IN_MEMORY ? writer : connect(path, READER_WAIT_MS);
-  return { engine: 'sqlite', writer, reader, withMigrator: (work) => work(writer) };
+  const waits = path === IN_MEMORY ? [WRITER_WAIT_MS] : [WRITER_WAIT_MS, READER_WAIT_MS];
+  const connections = waits.map((waitMs) => connect(path, waitMs));
+  const [writer, reader = writer] = connections.map(withKysely);
+  return {
+    engine: 'sqlite',
+    writer,
+    reader,
+    withMigrator: (work) => work(writer),
+    // Kysely's own `destroy` leaves open a connection that it never used.
+    close: async () => connections.forEach((connection) => connection.close()),
+  };
 }

@@ -32,7 +32,10 @@ export default async function statusRoutes(app) {
 
   app.get(
     '/openapi.json',
-    { config: { access: 'public' }, schema: { summary: 'This description' } },
+    {
+      config: { access: 'public' },
+      schema: { summary: 'This description', response: { 200: z.looseObject({ openapi: z.string() }) } },
+    },
     async () => app.swagger(),
   );
 }
