@@ -7,8 +7,13 @@ import { storeCafes } from './storeCafes.js';
 
 const ROWS_A_LIST = 5000;
 const MAX_UNREAD_FIELDS = 10;
-// Random ids land all over each index, which is slow once the indexes outgrow SQLite's cache.
 const SQLITE_CACHE_KIB = 256 * 1024;
+
+/** Random ids land all over each index, so the indexes and each statement's undo log are kept in memory. */
+async function giveSqliteRoom(tx) {
+  await sql`pragma cache_size = ${sql.lit(-SQLITE_CACHE_KIB)}`.execute(tx);
+  await sql`pragma temp_store = memory`.execute(tx);
+}
 
 async function checkInto(spool, path, { now, onProgress }) {
   const tally = { cafes: 0, offers: 0, unreadFields: new Set() };
@@ -52,7 +57,7 @@ export async function importCafes(db, path, { now = Date.now(), onProgress = () 
     const tally = await checkInto(spool, path, { now, onProgress });
     if (tally.cafes === 0) throw new OperatorError(`${path} holds no cafés`);
     await db.write(async (tx) => {
-      if (db.engine === 'sqlite') await sql`pragma cache_size = ${sql.lit(-SQLITE_CACHE_KIB)}`.execute(tx);
+      if (db.engine === 'sqlite') await giveSqliteRoom(tx);
       await storeCafes(tx, reporting(spool.read(), tally.cafes, onProgress), now);
     });
     return tally;

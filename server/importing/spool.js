@@ -1,18 +1,28 @@
-import { mkdtemp, open, rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { OperatorError } from '../OperatorError.js';
+
+const OWNER_ONLY = 0o600;
+
+function explain(error) {
+  throw new OperatorError(
+    `Cannot write a working file in ${tmpdir()} (${error.code}). Set TMPDIR to a folder with room.`,
+  );
+}
 
 /** A list kept on disk, for more values than memory should hold. It can be read any number of times. */
 export async function openSpool() {
-  const folder = await mkdtemp(join(tmpdir(), 'cafe-deals-'));
-  const file = await open(join(folder, 'spool'), 'a+');
+  const path = join(tmpdir(), `cafe-deals-${randomUUID()}`);
+  const file = await open(path, 'wx+', OWNER_ONLY).catch(explain);
   // An open file outlives its name, so not even a killed import leaves it behind.
-  await rm(folder, { recursive: true });
+  await unlink(path);
   const sizes = [];
   return {
     async add(value) {
       const bytes = Buffer.from(JSON.stringify(value));
-      await file.appendFile(bytes);
+      await file.appendFile(bytes).catch(explain);
       sizes.push(bytes.length);
     },
     async *read() {

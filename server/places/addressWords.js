@@ -26,12 +26,16 @@ export const nameKey = (words) => words.map((word) => SPELLINGS.get(word)?.[0] ?
 /** The words by which a name is found: its own, and their other spellings. */
 export const findableWords = (name) => searchWords(name).flatMap((word) => SPELLINGS.get(word) ?? word);
 
-/** What typed text may mean, as lists of words, from the most literal to the street's name alone. */
+/** What typed text may mean, as lists of words. The first reading that finds something is the one meant. */
 export function readingsOf(text) {
   const words = searchWords(searchWords(text).join(' ').replace(DOOR_NUMBER, ''));
+  const withoutNumbersAfter = (end) => words.filter((word, index) => index <= end || !isBareNumber(word));
+
   const kindAt = words.findLastIndex(isStreetKind);
-  const nameEnd = kindAt >= 0 ? kindAt : words.findLastIndex((word) => !isBareNumber(word));
-  const withoutNumber = words.filter((word, index) => index <= nameEnd || !isBareNumber(word));
-  const streetAlone = words.slice(words.findIndex((word) => QUARTER.includes(word)) + 1, kindAt + 1);
-  return [words, withoutNumber, streetAlone].filter((reading) => reading.length > 0);
+  // Without "Sokak" or the like after a name, a last number may be part of the name.
+  if (kindAt <= 0) return [words, withoutNumbersAfter(words.findLastIndex((word) => !isBareNumber(word)))];
+
+  // A full address also names a quarter, an avenue or a city that the map may not know the street by.
+  const nameAt = words.slice(0, kindAt - 1).findLastIndex(isKindWord) + 1;
+  return [withoutNumbersAfter(kindAt), words.slice(nameAt, kindAt + 1)];
 }

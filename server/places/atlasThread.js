@@ -1,24 +1,29 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { createGeocoder } from './geocoder.js';
 import { namedPlaces } from './namedPlaces.js';
-import { createTileCutter } from './tiles.js';
+import { TileCutter } from './tiles.js';
 
 // Indexing a city takes seconds, so it happens here and not on the thread that answers the map.
 
-const features = [];
-let cutTile;
+const MAX_TILES_KEPT = 100_000;
+
+// Geometry is kept as its text, which is much smaller than its arrays.
+const rows = [];
+const readFeatures = () => rows.map((row) => ({ ...row, geometry: JSON.parse(row.geometry) }));
+
+let cutter;
 let search;
 
 const tasks = {
-  add(rows) {
-    for (const row of rows) features.push({ ...row, geometry: JSON.parse(row.geometry) });
+  add(moreRows) {
+    rows.push(...moreRows);
   },
   tile(address) {
-    cutTile ??= createTileCutter(features);
-    return { version: workerData.version, bytes: cutTile(address) };
+    if (!cutter || cutter.tilesKept > MAX_TILES_KEPT) cutter = new TileCutter(readFeatures());
+    return { version: workerData.version, bytes: cutter.cut(address) };
   },
   search(query) {
-    search ??= createGeocoder(namedPlaces(features));
+    search ??= createGeocoder(namedPlaces(readFeatures()));
     return search(query);
   },
 };

@@ -1,5 +1,4 @@
-import Flatbush from 'flatbush';
-import { areaCovers, boxArea, boxOf } from './geometry.js';
+import { areaCovers, boxArea, boxOf, indexBoxes } from './geometry.js';
 
 /** Returns `districtsAt(position)`, which gives the named boundaries around it, smallest first. */
 export function createDistrictFinder(features) {
@@ -9,10 +8,7 @@ export function createDistrictFinder(features) {
     .sort((a, b) => boxArea(a.box) - boxArea(b.box));
   if (districts.length === 0) return () => [];
 
-  const index = new Flatbush(districts.length);
-  for (const { box } of districts) index.add(...box);
-  index.finish();
-
+  const index = indexBoxes(districts.map(({ box }) => box));
   return (position) =>
     index
       .search(...position, ...position)

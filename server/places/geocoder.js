@@ -14,7 +14,7 @@ function toEntry(place) {
   const nameWords = findableWords(place.name);
   return {
     place,
-    label: [place.name, ...place.districts].join(', '),
+    label: [place.name, place.beside, ...place.districts].filter(Boolean).join(', '),
     key: nameKey(words),
     ownKey: ownKey(words),
     nameWords,
@@ -77,7 +77,7 @@ export function createGeocoder(places) {
   const shelfFor = (word) => shelves.get(word.slice(0, PREFIX_LENGTH)) ?? [];
 
   return function search({ q, near }) {
-    for (const typed of readingsOf(q)) {
+    for (const typed of readingsOf(q).filter((words) => words.length > 0)) {
       const [candidates] = typed.map(shelfFor).sort((a, b) => a.length - b.length);
       const found = bestMatches(candidates, typed, near);
       if (found.length > 0) return found.map(toResult);

@@ -1,3 +1,4 @@
+import Flatbush from 'flatbush';
 import pointInPolygon from 'point-in-polygon-hao';
 import polylabel from 'polylabel';
 import { boxContains } from '../../rules/geo.js';
@@ -47,6 +48,14 @@ export const boxPolygon = ([west, south, east, north]) => ({
     ],
   ],
 });
+
+/** A spatial index of one or more boxes or positions. It answers with their places in the list. */
+export function indexBoxes(boxes) {
+  const index = new Flatbush(boxes.length);
+  for (const box of boxes) index.add(...box);
+  index.finish();
+  return index;
+}
 
 /** Whether { box, geometry } covers the position. Its edge counts. */
 export const areaCovers = ({ box, geometry }, position) =>

@@ -1,29 +1,53 @@
 import { createDistrictFinder } from './districts.js';
-import { boxArea, boxOf, innerPosition, toPoint } from './geometry.js';
+import { boxArea, boxOf, indexBoxes, innerPosition, toPoint } from './geometry.js';
+import { groupBy } from './groupBy.js';
 import { wholeStreets } from './streets.js';
 
 // The quarter and the district are enough to tell a street by.
 const DISTRICTS_IN_A_LABEL = 2;
+const NEIGHBOURS_TRIED = 8;
+// About two kilometres.
+const NEIGHBOUR_REACH_DEGREES = 0.02;
 
-function toSite({ name, geometry }) {
+function toSpot({ name, geometry }) {
   const box = boxOf(geometry);
-  if (geometry.type === 'Point') return { name, box, position: geometry.coordinates };
+  if (geometry.type === 'Point') return { name, box, position: geometry.coordinates, isPoint: true };
   return { name, box, position: innerPosition(geometry), isArea: true };
 }
 
-/** Every street, district, park and settlement that has a name, as { name, districts, lat, lon, size, bounds }. */
+/** Gives each of a district's namesakes a nearby street of its own, as `beside`, to be told apart by. */
+function tellNamesakesApart(places, streets) {
+  const index = indexBoxes(streets.map(({ position }) => position));
+  for (const namesakes of groupBy(places, ({ name, districts }) => [name, ...districts].join())) {
+    if (namesakes.length === 1) continue;
+    const taken = new Set([namesakes[0].name]);
+    for (const place of namesakes) {
+      const neighbours = index
+        .neighbors(place.lon, place.lat, NEIGHBOURS_TRIED, NEIGHBOUR_REACH_DEGREES)
+        .map((found) => streets[found])
+        .filter(({ name }) => !taken.has(name));
+      place.beside = (neighbours.find((street) => street.isMajor) ?? neighbours[0])?.name;
+      taken.add(place.beside);
+    }
+  }
+}
+
+/** Every named street, district, park and settlement, as { name, beside, districts, lat, lon, size, bounds }. */
 export function namedPlaces(features) {
   const districtsAt = createDistrictFinder(features);
-  const sites = features
+  const streets = wholeStreets(features, districtsAt);
+  const spots = features
     .filter(({ layer, name }) => name && ['land', 'park', 'place'].includes(layer))
-    .map(toSite);
+    .map(toSpot);
 
-  return [...wholeStreets(features, districtsAt), ...sites].flatMap(({ name, box, position, isArea }) => {
+  const places = [...streets, ...spots].flatMap(({ name, box, position, isArea, isPoint }) => {
     const size = boxArea(box);
     const around = districtsAt(position).filter((district) => !isArea || boxArea(district.box) > size);
     // OpenStreetMap has many a district twice: as a boundary, and as a point inside it.
-    if (!isArea && around.some((district) => district.name === name) && size === 0) return [];
+    if (isPoint && around.some((district) => district.name === name)) return [];
     const districts = [...new Set(around.map((district) => district.name))].slice(0, DISTRICTS_IN_A_LABEL);
     return { name, districts, ...toPoint(position), size, ...(isArea && { bounds: box }) };
   });
+  if (streets.length > 0) tellNamesakesApart(places, streets);
+  return places;
 }

@@ -1,11 +1,11 @@
-import Flatbush from 'flatbush';
 import { boxCentre, distanceMetres, offsetPoint } from '../../rules/geo.js';
 import { searchWords } from '../../rules/search.js';
 import { nameKey } from './addressWords.js';
-import { boxAround, joinBoxes, partsOf, toPoint, toPosition } from './geometry.js';
+import { boxAround, indexBoxes, joinBoxes, partsOf, toPoint, toPosition } from './geometry.js';
+import { groupBy } from './groupBy.js';
 
 // Map data cuts a street at each junction, and leaves gaps at squares and where cars may not go.
-const MAX_GAP_METRES = 500;
+const MAX_GAP_METRES = 800;
 // The next district may have a street of the same name, so across a border the pieces must meet.
 const MAX_GAP_AT_BORDER_METRES = 60;
 
@@ -18,9 +18,7 @@ const widen = ([west, south, east, north], metres) => [
 function joinPieces(pieces, districtsAt) {
   if (pieces.length === 1) return [pieces];
   const districts = pieces.map(({ line }) => districtsAt(middleOf(line))[0]);
-  const index = new Flatbush(pieces.length);
-  for (const { box } of pieces) index.add(...box);
-  index.finish();
+  const index = indexBoxes(pieces.map(({ box }) => box));
 
   const unjoined = new Set(pieces.keys());
   const streets = [];
@@ -59,21 +57,20 @@ function positionOn(pieces, box) {
   return best.position;
 }
 
-/** Each named street once, however many pieces it has, as { name, box, position }. */
+/** Each named street once, however many pieces it has, as { name, box, isMajor, position }. */
 export function wholeStreets(features, districtsAt) {
-  const piecesByName = new Map();
-  for (const { layer, name, geometry } of features) {
-    if (layer !== 'street' || !name) continue;
-    const key = nameKey(searchWords(name));
-    if (!piecesByName.has(key)) piecesByName.set(key, []);
-    for (const line of partsOf(geometry)) piecesByName.get(key).push({ name, line, box: boxAround(line) });
-  }
-  return [...piecesByName.values()]
+  const namedPieces = features
+    .filter(({ layer, name }) => layer === 'street' && name)
+    .flatMap(({ kind, name, geometry }) =>
+      partsOf(geometry).map((line) => ({ name, kind, line, box: boxAround(line) })),
+    );
+  return groupBy(namedPieces, ({ name }) => nameKey(searchWords(name)))
     .flatMap((pieces) => joinPieces(pieces, districtsAt))
     .map((pieces) => {
       const box = joinBoxes(pieces.map((piece) => piece.box));
       // Where the pieces spell the name differently, the longest spelling is the unabbreviated one.
       const { name } = pieces.reduce((best, piece) => (piece.name.length > best.name.length ? piece : best));
-      return { name, box, position: positionOn(pieces, box) };
+      const isMajor = pieces.some(({ kind }) => kind === 'major');
+      return { name, box, isMajor, position: positionOn(pieces, box) };
     });
 }

@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
 import { innerPosition } from './geometry.js';
+import { groupBy } from './groupBy.js';
 import { MAX_TILE_ZOOM } from './summary.js';
 
 // Further out these are too small to see, and a city's worth would make a tile of megabytes.
@@ -20,34 +21,42 @@ function toGeoJson({ layer, kind, name, geometry }) {
   return { type: 'Feature', properties, geometry };
 }
 
-function indexByLayerAndZoom(features) {
-  const groups = new Map();
-  for (const feature of features) {
-    const firstZoom = firstZoomOf(feature);
-    const key = `${feature.layer} ${firstZoom}`;
-    if (!groups.has(key)) groups.set(key, { layer: feature.layer, firstZoom, members: [] });
-    groups.get(key).members.push(toGeoJson(feature));
-  }
-  return [...groups.values()].map(({ members, ...group }) => ({
-    ...group,
-    index: new GeoJSONVT({ type: 'FeatureCollection', features: members }, { maxZoom: MAX_TILE_ZOOM }),
-  }));
-}
-
-/** Returns `cut({ z, x, y })`, which gives a gzipped vector tile, or null where there is nothing. */
-export function createTileCutter(features) {
+/** Districts get a label, unless the map has a point of that name. */
+function withDistrictLabels(features) {
   const placeNames = new Set(features.filter(({ layer }) => layer === 'place').map(({ name }) => name));
   const unlabelled = features.filter(
     ({ kind, name }) => kind === 'district' && name && !placeNames.has(name),
   );
-  const groups = indexByLayerAndZoom([...features, ...unlabelled.map(districtLabel)]);
+  return [...features, ...unlabelled.map(districtLabel)];
+}
 
-  return function cut({ z, x, y }) {
+export class TileCutter {
+  #groups;
+
+  constructor(features) {
+    const groupOf = (feature) => `${feature.layer} ${firstZoomOf(feature)}`;
+    this.#groups = groupBy(withDistrictLabels(features), groupOf).map((members) => ({
+      layer: members[0].layer,
+      firstZoom: firstZoomOf(members[0]),
+      index: new GeoJSONVT(
+        { type: 'FeatureCollection', features: members.map(toGeoJson) },
+        { maxZoom: MAX_TILE_ZOOM },
+      ),
+    }));
+  }
+
+  /** geojson-vt keeps each tile that it has cut, and a country's outline has a million. */
+  get tilesKept() {
+    return this.#groups.reduce((sum, { index }) => sum + index.tileCoords.length, 0);
+  }
+
+  /** A gzipped vector tile, or null where there is nothing. */
+  cut({ z, x, y }) {
     const layers = {};
-    for (const { layer, firstZoom, index } of groups) {
-      const found = (z >= firstZoom && index.getTile(z, x, y)?.features) || [];
+    for (const { layer, index } of this.#groups.filter(({ firstZoom }) => z >= firstZoom)) {
+      const found = index.getTile(z, x, y)?.features ?? [];
       if (found.length > 0) layers[layer] = { features: found.concat(layers[layer]?.features ?? []) };
     }
     return Object.keys(layers).length > 0 ? gzipSync(fromGeojsonVt(layers, { version: 2 })) : null;
-  };
+  }
 }
