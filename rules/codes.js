@@ -1,4 +1,5 @@
 import { MINUTE, toMillis } from './time.js';
+import { walkMinutes } from './walk.js';
 
 /** Without 0, O, 1 and I, which are easy to mistake for each other. */
 export const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -21,3 +22,6 @@ export const codeExpiry = (offer, now) => Math.min(now + CODE_LIFETIME, toMillis
 export function codeStatusAt(code, now) {
   return code.status === 'open' && now >= toMillis(code.expiresAt) ? 'expired' : code.status;
 }
+
+/** Whether a code that is claimed `metres` away would expire on the way. */
+export const walkOutlastsCode = (metres) => walkMinutes(metres) * MINUTE > CODE_LIFETIME;

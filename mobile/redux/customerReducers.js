@@ -1,3 +1,5 @@
+import { codesReducer } from './slices/codes.slice';
+import { pushesReducer } from './slices/pushes.slice';
 import { sessionReducer } from './slices/session.slice';
 
-export const customerReducers = { session: sessionReducer };
+export const customerReducers = { session: sessionReducer, codes: codesReducer, pushes: pushesReducer };

@@ -4,6 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { CafeDetails } from '../components/cafes/CafeDetails';
 import { DirectionsButton } from '../components/cafes/DirectionsButton';
 import { FailedState } from '../components/EmptyState';
+import { Heart } from '../components/favourites/Heart';
 import { Notice } from '../components/Notice';
 import { DemoNotice } from '../components/offers/OfferNotices';
 import { OfferRow, OfferRowSkeleton } from '../components/offers/OfferRow';
@@ -41,6 +42,7 @@ export function Cafe({ route }) {
   return (
     <PictureScreen
       picture={<Picture size="large" photoUrl={cafe.photoUrl} category={offers[0]?.category} />}
+      actions={<Heart cafe={cafe} />}
       footer={<DirectionsButton cafe={cafe} />}
     >
       <Text role="heading" variant="title">

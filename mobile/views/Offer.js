@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CafeDetails } from '../components/cafes/CafeDetails';
 import { CafeLink } from '../components/cafes/CafeLink';
-import { DirectionsButton } from '../components/cafes/DirectionsButton';
+import { ClaimBar } from '../components/codes/ClaimBar';
+import { Heart } from '../components/favourites/Heart';
 import { OfferFacts } from '../components/offers/OfferFacts';
 import { DemoNotice, OfferWarning } from '../components/offers/OfferNotices';
 import { Picture } from '../components/offers/Picture';
@@ -19,14 +20,19 @@ import { useOffer } from '../hooks/useOffer';
 
 export function Offer({ route }) {
   const { t } = useTranslation();
-  const { offer, cafe, error, refetch } = useOffer(route.params.id);
+  const { offer, cafe, myCode, error, refetch } = useOffer(route.params.id);
   if (!offer) return <PendingScreen title={t('offer.title')} error={error} onRetry={refetch} />;
 
   return (
     <PictureScreen
       picture={<Picture size="large" photoUrl={cafe.photoUrl} category={offer.category} />}
-      actions={<ShareButton offer={offer} cafe={cafe} />}
-      footer={<DirectionsButton kind="secondary" cafe={cafe} />}
+      actions={
+        <>
+          <ShareButton offer={offer} cafe={cafe} />
+          <Heart cafe={cafe} />
+        </>
+      }
+      footer={<ClaimBar offer={offer} cafe={cafe} myCode={myCode} />}
     >
       <Wrap>
         <Tag label={t(`categories.${offer.category}`)} />

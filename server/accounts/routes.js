@@ -1,7 +1,7 @@
 import Negotiator from 'negotiator';
 import { z } from 'zod';
 import { emailField, lineOfText } from '../../rules/schemas/fields.js';
-import { signInCodeField } from '../../rules/signIn.js';
+import { SIGN_IN_CODE_DIGITS } from '../../rules/signIn.js';
 import { ownershipSchema } from '../applications/ownership.js';
 import { bearerToken } from '../http/access.js';
 import { deleteAccount } from './deletion.js';
@@ -15,6 +15,11 @@ import { MAIL_LANGUAGES } from './signInMail.js';
 import { tidyAccounts } from './tidying.js';
 
 const MAILS_SHARE_OF_RATE_LIMIT = 1 / 20;
+
+const signInCodeField = z
+  .string(`Enter the ${SIGN_IN_CODE_DIGITS} digits from the e-mail`)
+  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));
 
 const accountSchema = ownershipSchema.extend({ user: userSchema });
 

@@ -5,16 +5,16 @@ const MINUTES = SIGN_IN_CODE_LIFETIME / MINUTE;
 
 const MAILS = {
   en: (code) => ({
-    subject: `${code} is your Cafe Discount Deals code`,
+    subject: `${code} is your Cafe Deals code`,
     text:
       `Your sign-in code is ${code}\n\nIt works once, for ${MINUTES} minutes.\n` +
       'If you did not ask for it, you can ignore this e-mail.\n',
   }),
   tr: (code) => ({
-    subject: `${code} Cafe Discount Deals giriş kodunuz`,
+    subject: `${code} Kafe Fırsatları giriş kodun`,
     text:
-      `Giriş kodunuz: ${code}\n\nKod ${MINUTES} dakika geçerlidir ve bir kez kullanılır.\n` +
-      'Bu kodu siz istemediyseniz e-postayı yok sayabilirsiniz.\n',
+      `Giriş kodun: ${code}\n\nKod ${MINUTES} dakika geçerlidir ve bir kez kullanılır.\n` +
+      'Bu kodu sen istemediysen e-postayı yok sayabilirsin.\n',
   }),
 };
 

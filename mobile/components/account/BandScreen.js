@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '../BackButton';
+import { BottomBar } from '../BottomBar';
+import { Text } from '../Text';
+import { themedStyles, useTheme } from '../themes/theme';
+
+const BAND_HEIGHT = 200;
+const BAND_CURVE = 56;
+
+/** A card over a curved yellow band. */
+export function BandScreen({ title, footer, children }) {
+  const styles = useStyles();
+  const { space } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+      {useIsFocused() && <StatusBar style="dark" />}
+      <View style={[styles.band, { height: BAND_HEIGHT + top }]} />
+      <View style={[styles.page, styles.header]}>
+        <BackButton />
+        <Text role="heading" variant="heading" color="onPrimary" centred maxScale={1.5} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.page,
+          styles.content,
+          { paddingBottom: space.xl + (footer ? 0 : bottom) },
+        ]}
+      >
+        <View style={styles.card}>{children}</View>
+      </ScrollView>
+      {footer && <BottomBar>{footer}</BottomBar>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors, isDark, radius, shadow, size, space }) => ({
+  screen: { flex: 1, backgroundColor: isDark ? colors.background : colors.fill },
+  band: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    borderBottomLeftRadius: BAND_CURVE,
+    borderBottomRightRadius: BAND_CURVE,
+    backgroundColor: colors.brand,
+  },
+  page: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.lg },
+  // The margin matches the button, so that the title is in the middle.
+  title: { flex: 1, marginRight: size.touch, paddingHorizontal: space.xs },
+  content: { paddingTop: space.md, paddingHorizontal: space.xl },
+  card: {
+    gap: space.lg,
+    padding: space.xl,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surface,
+    ...shadow.soft,
+  },
+}));

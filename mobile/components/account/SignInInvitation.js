@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { themedStyles } from '../themes/theme';
+
+/** Stands in for what only an account has. Signing in comes back here, unless `onSignIn` leads elsewhere. */
+export function SignInInvitation({ onSignIn, ...emptyState }) {
+  const { t } = useTranslation();
+  const signInFirst = useSignInFirst();
+  return (
+    <EmptyState {...emptyState}>
+      <Button
+        label={t('signIn.title')}
+        onPress={onSignIn ?? (() => signInFirst())}
+        style={useStyles().button}
+      />
+    </EmptyState>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ button: { paddingHorizontal: space.xxl * 2 } }));

@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { showError } from '../components/Toasts';
+import { useFavouritesQuery, useSetFavouriteMutation } from '../redux/api/favourites';
+import { selectIsSignedIn } from '../redux/slices/session.slice';
+
+/** { cafes, error, refetch, setFavourite }. `setFavourite(cafe, isFavourite)` resolves to whether it was saved. */
+export function useFavourites() {
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const { currentData: cafes, error, refetch } = useFavouritesQuery(undefined, { skip: !isSignedIn });
+  const [save] = useSetFavouriteMutation();
+
+  async function setFavourite(cafe, isFavourite) {
+    const result = await save({ cafe, isFavourite });
+    if (result.error) showError(result.error);
+    return !result.error;
+  }
+
+  return { cafes, error, refetch, setFavourite };
+}

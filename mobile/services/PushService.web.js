@@ -1,0 +1,1 @@
+export { createLocalPushService as createPushService } from './localPushService';

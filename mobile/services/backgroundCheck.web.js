@@ -1,0 +1,1 @@
+// A closed page runs nothing: a browser catches up with its pushes when it is next opened.
