@@ -53,7 +53,15 @@ test('a running server shows what import and import-map load', async (t) => {
   assert.equal(cafes.stderr, 'warning: ignored the fields ["wifi"]\n');
   await eventually(async () => (await get(OFFERS)).offers.length === 1);
 
-  const map = await run(['import-map', mapFile([street('Moda Caddesi', [[0, 0], [9, 9]])])]);
+  const map = await run([
+    'import-map',
+    mapFile([
+      street('Moda Caddesi', [
+        [0, 0],
+        [9, 9],
+      ]),
+    ]),
+  ]);
   assert.match(map.stdout, /Imported 1 street piece /);
   await eventually(async () => (await get('/geocode?q=moda')).places.length === 1);
 });
@@ -78,7 +86,12 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
     await once(slow, 'continue');
 
     child.kill(signal);
-    await eventually(() => fetch(`${address}/health`).then(({ ok }) => !ok, () => true));
+    await eventually(() =>
+      fetch(`${address}/health`).then(
+        ({ ok }) => !ok,
+        () => true,
+      ),
+    );
     const [response] = await once(slow.end('{"email":"ayse@example.com"}'), 'response');
     assert.equal(response.resume().statusCode, 204);
     assert.equal(await ended, 0);
@@ -146,7 +159,10 @@ test('a busy port is one line', async (t) => {
 
 test('a database that hangs up is one line, without its password', async (t) => {
   const { run } = await terminalFor(t);
-  const port = await portOf(t, createServer((socket) => socket.destroy()));
+  const port = await portOf(
+    t,
+    createServer((socket) => socket.destroy()),
+  );
   const DATABASE_URL = `postgres://deals:secret@127.0.0.1:${port}/deals?password=secret`;
   const result = await run(['import', 'cafes.jsonl'], { DATABASE_URL });
   assertOneLineFailure(result, /Cannot open the database at postgres:\/\/deals@127/);

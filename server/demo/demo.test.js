@@ -45,8 +45,20 @@ test('the default demo is a town with cafés within a walk, and every kind of de
   const { rows, get, visible } = await demoFor(t);
   const [cafes, offers, features] = await Promise.all(['cafes', 'offers', 'mapFeatures'].map(rows));
   assert.deepEqual([cafes.length, offers.length, await visible()], [60, 178, 178]);
-  for (const item of [/filter coffee/i, /latte/i, /turkish coffee/i, /cold brew/i, /cheesecake/i, /croissant/i, /brownie/i, /breakfast plate/i]) {
-    assert.ok(offers.some(({ title, type }) => type === 'discount' && item.test(title)), item);
+  for (const item of [
+    /filter coffee/i,
+    /latte/i,
+    /turkish coffee/i,
+    /cold brew/i,
+    /cheesecake/i,
+    /croissant/i,
+    /brownie/i,
+    /breakfast plate/i,
+  ]) {
+    assert.ok(
+      offers.some(({ title, type }) => type === 'discount' && item.test(title)),
+      item,
+    );
   }
   assert.ok(offers.some(({ type }) => type === 'gift'));
   assert.ok(cafes.some(({ hours }) => hours == null) && cafes.some(({ hours }) => hours?.includes('02:00')));
@@ -67,7 +79,8 @@ test('the three printed accounts have their roles, even after the owner deleted 
   await call('DELETE', '/me', { as: await signIn('owner') });
   assert.ok((await visible()) < offerCount);
   await start();
-  for (const role of Object.keys(ACCOUNTS)) assert.equal((await get('/me', await signIn(role))).user.role, role);
+  for (const role of Object.keys(ACCOUNTS))
+    assert.equal((await get('/me', await signIn(role))).user.role, role);
   assert.equal((await get('/me', await signIn('owner'))).subscription.active, true);
   assert.equal(await visible(), offerCount);
 });
@@ -116,7 +129,10 @@ test("other options replace the demo's cafés and map, and keep accounts and add
   const { hasReplacedCafes, centre } = await start({ near: izmir });
   const cafes = await rows('cafes');
   assert.deepEqual([hasReplacedCafes, centre, await visible()], [true, izmir, 178]);
-  assert.deepEqual(cafes.filter((cafe) => distanceMetres(izmir, cafe) > 3000).map(({ id }) => id), [added.id]);
+  assert.deepEqual(
+    cafes.filter((cafe) => distanceMetres(izmir, cafe) > 3000).map(({ id }) => id),
+    [added.id],
+  );
 
   await start(SMALL);
   assert.equal((await rows('cafes')).length, 3);
@@ -136,7 +152,10 @@ test('--cafes reads names, addresses and hours, as Windows saves them too', asyn
   assert.deepEqual([loaded.skipped, loaded.unreadHours], [1, 1]);
   assert.deepEqual(
     cafes.map(({ name, address, hours }) => [name, address, hours]),
-    [['Köz', 'Sakız Sokak 3', { tue: [['10:00', '02:00']] }], ['1453', '40.98680, 29.02869', null]],
+    [
+      ['Köz', 'Sakız Sokak 3', { tue: [['10:00', '02:00']] }],
+      ['1453', '40.98680, 29.02869', null],
+    ],
   );
 });
 
@@ -145,23 +164,35 @@ test('--map alone puts the made-up cafés along its streets, wherever they are',
   const { loaded, rows } = await demoFor(t, { map: mapFile([street('Uzun Cadde', spots)]) });
   const cafes = await rows('cafes');
   assert.ok(cafes.length > 3);
-  for (const cafe of cafes) assert.ok(cafe.address.startsWith('Uzun Cadde') && distanceMetres(loaded.centre, cafe) < 1000);
+  for (const cafe of cafes)
+    assert.ok(cafe.address.startsWith('Uzun Cadde') && distanceMetres(loaded.centre, cafe) < 1000);
 });
 
 test('bad options are refused with their cause, and the last demo stays', async (t) => {
   const { start, rows } = await demoFor(t, SMALL);
-  const map = mapFile([street('Moda Caddesi', [[0, 0], [9, 9]])]);
+  const map = mapFile([
+    street('Moda Caddesi', [
+      [0, 0],
+      [9, 9],
+    ]),
+  ]);
   const offTheEarth = { ...POINTS[0], geometry: { type: 'Point', coordinates: [29, 99] } };
   await assert.rejects(start({ cafes: map }), /holds no cafés/);
   await assert.rejects(start({ cafes: mapFile([offTheEarth]) }), /feature 1, geometry\.coordinates\[1\]/);
-  await assert.rejects(start({ cafes: mapFile(Array(20_001).fill(POINTS[1])) }), /more than the demo's 20,000/);
+  await assert.rejects(
+    start({ cafes: mapFile(Array(20_001).fill(POINTS[1])) }),
+    /more than the demo's 20,000/,
+  );
   await assert.rejects(start({ map, near: { lat: 0, lon: 0 } }), /no named street near/);
   await assert.rejects(start({ near: { lat: 89, lon: 0 } }), /latitude within/);
   assert.equal((await rows('cafes')).length, 2);
 });
 
 test('the demo runs on the real Kadıköy cafés and streets', files.ON_KADIKOY, async (t) => {
-  const { loaded, rows, visible } = await demoFor(t, { cafes: kadikoyFile('cafes'), map: kadikoyFile('map') });
+  const { loaded, rows, visible } = await demoFor(t, {
+    cafes: kadikoyFile('cafes'),
+    map: kadikoyFile('map'),
+  });
   const cafes = await rows('cafes');
   assert.deepEqual([cafes.length, cafes.filter(({ hours }) => hours).length], [362, 55]);
   assert.deepEqual(loaded.centre, MODA);

@@ -11,9 +11,20 @@ import { parseAt } from './problems.js';
 
 const countField = z.int('Enter a whole number from 0').min(0).default(0);
 
+// Databases export "2027-01-01 09:00:00+03" and "…+0300", which mean the same as their ISO 8601 forms.
+const toIsoForm = (text) =>
+  text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`);
+
+const exportedTimeField = z.preprocess(
+  (time) => (typeof time === 'string' ? toIsoForm(time) : time),
+  timeField,
+);
+
 const importedOfferFields = offerFields
   .extend({
     id: idField.nullish(),
+    startsAt: exportedTimeField,
+    endsAt: exportedTimeField,
     usesClaimed: countField,
     usesRedeemed: countField,
     status: z.enum(OFFER_STATUSES),
@@ -31,7 +42,7 @@ const importedCafeSchema = cafeSchema.extend({
   id: idField.nullish(),
   status: z.enum(CAFE_STATUSES).nullish(),
   ownerEmail: emailField,
-  planExpiresAt: timeField,
+  planExpiresAt: exportedTimeField,
   offers: z.array(withOfferRules(importedOfferFields)).default([]),
 });
 

@@ -16,7 +16,8 @@ async function importerFor(t) {
     rows,
     loadFile,
     load: (cafes, options) => loadFile(cafesFile(cafes), options),
-    offersBy: async (column) => Object.fromEntries((await rows('offers')).map((row) => [row.id, row[column]])),
+    offersBy: async (column) =>
+      Object.fromEntries((await rows('offers')).map((row) => [row.id, row[column]])),
     world: async () => (await server.call('GET', '/offers?bbox=-180,-90,180,90')).body,
   };
 }
@@ -33,11 +34,19 @@ const manyCafes = (count) =>
 test('an imported café is on the map under its own ids, with its owner and plan', async (t) => {
   const { load, world, rows } = await importerFor(t);
   const hours = { mon: [['08:00', '22:00']] };
-  const line = cafeLine({ id: 'marti', hours, ownerEmail: ' Owner@Example.com', offers: [offerLine({ id: 'latte', usesClaimed: 3 })] });
+  const line = cafeLine({
+    id: 'marti',
+    hours,
+    ownerEmail: ' Owner@Example.com',
+    offers: [offerLine({ id: 'latte', usesClaimed: 3 })],
+  });
   assert.deepEqual(await load([line]), { cafes: 1, offers: 1, unreadFields: new Set() });
 
   const { offers, cafes } = await world();
-  assert.deepEqual(offers.map(({ id, cafeId, remainingUses }) => [id, cafeId, remainingUses]), [['latte', 'marti', 17]]);
+  assert.deepEqual(
+    offers.map(({ id, cafeId, remainingUses }) => [id, cafeId, remainingUses]),
+    [['latte', 'marti', 17]],
+  );
   assert.deepEqual([cafes[0].name, cafes[0].hours], ['Martı Kahve', hours]);
   const [[owner], [plan], [cafe]] = await Promise.all(['users', 'subscriptions', 'cafes'].map(rows));
   assert.deepEqual([owner.email, owner.role, cafe.ownerId], ['owner@example.com', 'owner', owner.id]);
@@ -51,7 +60,10 @@ test('a customer becomes the owner, and an admin stays an admin', async (t) => {
   const replies = await Promise.all(people.map(async (as) => (await call('GET', '/me', { as })).body));
   assert.deepEqual(
     replies.map(({ user, cafe, subscription }) => [user.role, cafe.name, subscription.active]),
-    [['owner', people[0].email, true], ['admin', people[1].email, true]],
+    [
+      ['owner', people[0].email, true],
+      ['admin', people[1].email, true],
+    ],
   );
 });
 
@@ -64,8 +76,14 @@ test('statuses are kept, but for those that the rules would have changed', async
     cafeLine({ ownerEmail: 'lapsed@example.com', planExpiresAt: toIso(NOON), offers: inEach('lapsed') }),
   ]);
   const stored = await offersBy('status');
-  assert.deepEqual(statuses.map((status) => stored[`paid-${status}`]), statuses);
-  assert.deepEqual(statuses.map((status) => stored[`lapsed-${status}`]), ['draft', 'paused', 'paused', 'ended', 'paused']);
+  assert.deepEqual(
+    statuses.map((status) => stored[`paid-${status}`]),
+    statuses,
+  );
+  assert.deepEqual(
+    statuses.map((status) => stored[`lapsed-${status}`]),
+    ['draft', 'paused', 'paused', 'ended', 'paused'],
+  );
   assert.equal(stored['used-up'], 'sold_out');
 });
 
@@ -75,7 +93,8 @@ test('followers hear nothing of an offer that had started, and hear of a schedul
   await load([cafeLine({ id: 'marti', offers })]);
   const as = await addUser();
   await call('PUT', '/favourites/marti', { as });
-  const pushed = async () => (await call('GET', '/notifications', { as })).body.notifications.map(({ offerId }) => offerId);
+  const pushed = async () =>
+    (await call('GET', '/notifications', { as })).body.notifications.map(({ offerId }) => offerId);
   assert.deepEqual(await pushed(), []);
   clock.advance(HOUR);
   assert.deepEqual(await pushed(), ['later']);
@@ -91,12 +110,16 @@ test('a plan that runs out after the import takes the offers off the map', async
 
 test('a bad third line is named with its field, and nothing is stored', async (t) => {
   const { loadFile, rows } = await importerFor(t);
-  const first = cafeLine({ id: 'first', ownerEmail: 'first@example.com', offers: [offerLine({ id: 'taken' })] });
+  const first = cafeLine({
+    id: 'first',
+    ownerEmail: 'first@example.com',
+    offers: [offerLine({ id: 'taken' })],
+  });
   const withOffer = (fields) => JSON.stringify(cafeLine({ offers: [offerLine(), offerLine(fields)] }));
   const withFields = (fields) => JSON.stringify(cafeLine(fields));
   const cases = [
     [withFields({ lat: 91 }), /^line 3, lat: Enter a latitude/],
-    [withFields({ lon: '29,02' }), /^line 3, lon: /],
+    [withFields({ lon: '29,02' }), /^line 3, lon: This must be a number, without quotes/],
     [withFields({ name: 'a\0b' }), /^line 3, name: /],
     [withFields({ ownerEmail: undefined }), /^line 3, ownerEmail: /],
     [withFields({ planExpiresAt: '01/02/2030' }), /^line 3, planExpiresAt: /],
@@ -146,15 +169,33 @@ test('a byte-order mark, CRLF and empty lines change nothing', async (t) => {
   assert.deepEqual(await saved.world(), await clean.world());
 });
 
+test('times may be written as databases export them, but never without a zone', async (t) => {
+  const { load, offersBy } = await importerFor(t);
+  const endingAt = (times) => [cafeLine({ offers: times.map((endsAt) => offerLine({ endsAt })) })];
+  for (const time of ['2030-01-01 12:00:00', '2030-01-01']) {
+    await assert.rejects(load(endingAt([time])), refusedWith(/endsAt: Enter a date and time with its zone/));
+  }
+  await load(endingAt(['2030-01-01 09:00:00Z', '2030-01-01 12:00:00+03', '2030-01-01T12:30:00.000+0330']));
+  assert.deepEqual(
+    Object.values(await offersBy('endsAt')).map(toIso),
+    Array(3).fill('2030-01-01T09:00:00.000Z'),
+  );
+});
+
 test('a missing or empty file is refused by name', async (t) => {
   const { loadFile } = await importerFor(t);
-  await assert.rejects(loadFile(`${fileOf('')}.missing`), refusedWith(/^Cannot read .*missing: no such file/));
+  await assert.rejects(
+    loadFile(`${fileOf('')}.missing`),
+    refusedWith(/^Cannot read .*missing: no such file/),
+  );
   await assert.rejects(loadFile(fileOf('\n')), refusedWith(/holds no cafés$/));
 });
 
 test('fields that the import does not read are reported', async (t) => {
   const { load } = await importerFor(t);
-  const { unreadFields } = await load([cafeLine({ opening_hours: '24/7', offers: [offerLine({ used: 2 })] })]);
+  const { unreadFields } = await load([
+    cafeLine({ opening_hours: '24/7', offers: [offerLine({ used: 2 })] }),
+  ]);
   assert.deepEqual([...unreadFields], ['opening_hours', 'used']);
 });
 
@@ -166,5 +207,11 @@ test('a small import names its cafés to the servers, and a large one has them r
   await large.load(manyCafes(2600), { onProgress: (step) => progress.push(step) });
   assert.deepEqual(await kinds(small), ['cafe', 'user']);
   assert.deepEqual(await kinds(large), ['catalogue']);
-  assert.deepEqual([progress[0], progress.at(-1)], [{ checked: 2500, stored: 0 }, { checked: 2600, stored: 2600 }]);
+  assert.deepEqual(
+    [progress[0], progress.at(-1)],
+    [
+      { checked: 2500, stored: 0 },
+      { checked: 2600, stored: 2600 },
+    ],
+  );
 });

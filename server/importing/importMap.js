@@ -25,7 +25,7 @@ export const toMapFeatures = (located) =>
     return { layer: use.layer, kind: use.kind ?? null, name: properties.name, geometry };
   });
 
-/** Resolves to { features, credit, skipped }. */
+/** Resolves to { features, credits, skipped }. */
 export async function readMap(path) {
   const file = await readGeoJson(path);
   const features = toMapFeatures(file.features);
@@ -34,7 +34,11 @@ export async function readMap(path) {
       `${path} holds no streets or places. Its features need OpenStreetMap tags as properties, such as "highway".`,
     );
   }
-  return { features, credit: file.copyright ?? OSM_CREDIT, skipped: file.features.length - features.length };
+  return {
+    features,
+    credits: [file.copyright ?? OSM_CREDIT],
+    skipped: file.features.length - features.length,
+  };
 }
 
 function toRows(features) {
@@ -48,8 +52,8 @@ function toRows(features) {
   return [...rows.keys()].sort().map((id) => rows.get(id));
 }
 
-/** Adds { features, credit } to what is loaded, or with `replace` puts it in its place. */
-export async function storeMap(tx, { features, credit }, { replace = false } = {}) {
+/** Adds { features, credits } to what is loaded, or with `replace` puts it in its place. */
+export async function storeMap(tx, { features, credits }, { replace = false } = {}) {
   const loaded = await lockFact(tx, MAP_FACT);
   const kept = (!replace && loaded) || NO_MAP;
   if (replace) await tx.deleteFrom('mapFeatures').execute();
@@ -69,7 +73,7 @@ export async function storeMap(tx, { features, credit }, { replace = false } = {
   const boxes = [kept.bounds, ...features.map(({ geometry }) => boxOf(geometry))].filter(Boolean);
   await writeFact(tx, MAP_FACT, {
     version: randomBytes(6).toString('hex'),
-    credits: [...new Set([...kept.credits, credit])].filter(Boolean),
+    credits: [...new Set([...kept.credits, ...credits])],
     bounds: boxes.length > 0 ? joinBoxes(boxes) : null,
   });
   await recordChange(tx, 'map');

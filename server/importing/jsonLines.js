@@ -6,6 +6,8 @@ import { explainUnreadable, NOT_UTF8, parseJsonAt, problemAt } from './problems.
 
 export const MAX_LINE_LENGTH = 4_000_000;
 
+// A CR that ends a chunk waits for the LF that may begin the next.
+const LINE_BREAK = /\r?\n|\r(?!$)/;
 const UNDECODABLE = '\uFFFD';
 
 const tooLong = (where) =>
@@ -22,7 +24,7 @@ export async function* readJsonLines(path) {
   let linesSplit = 0;
   // Trimming also drops a byte-order mark.
   const numbered = (text) => ({ where: `line ${(linesSplit += 1)}`, text: text.trim() });
-  const splitter = split(numbered, { maxLength: MAX_LINE_LENGTH });
+  const splitter = split(LINE_BREAK, numbered, { maxLength: MAX_LINE_LENGTH });
   try {
     for await (const { where, text } of pipeline(createReadStream(path), splitter, () => {})) {
       if (text) yield { where, value: parseLine(where, text) };

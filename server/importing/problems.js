@@ -13,8 +13,11 @@ export function problemAt(where, path, message) {
 
 export function parseAt(where, schema, value) {
   const { data, error } = schema.safeParse(value);
-  if (error) throw problemAt(where, error.issues[0].path, error.issues[0].message);
-  return data;
+  if (!error) return data;
+  const [{ path, message, expected }] = error.issues;
+  const isQuoted =
+    expected === 'number' && typeof path.reduce((part, key) => part?.[key], value) === 'string';
+  throw problemAt(where, path, isQuoted ? 'This must be a number, without quotes' : message);
 }
 
 /** `advice` follows the parser's own complaint. */

@@ -13,12 +13,29 @@ import { toPoint } from './geometry.js';
 
 const { district, fileOf, geoJson, mapFile, point, positionAt, rectangle, street } = files;
 
-const MODA_STREET = street('Moda Caddesi', [[0, 0], [60, 40]], 'secondary');
+const MODA_STREET = street(
+  'Moda Caddesi',
+  [
+    [0, 0],
+    [60, 40],
+  ],
+  'secondary',
+);
 const TOWN = [
   district('Kadıköy', [-300, -300, 300, 300]),
   MODA_STREET,
-  street('Sakız Sokağı', [[0, 0], [-40, 60]]),
-  street(null, [[0, 0], [0, -50]], 'footway'),
+  street('Sakız Sokağı', [
+    [0, 0],
+    [-40, 60],
+  ]),
+  street(
+    null,
+    [
+      [0, 0],
+      [0, -50],
+    ],
+    'footway',
+  ),
   rectangle({ leisure: 'park', name: 'Moda Parkı' }, [-90, -90, -10, -10]),
   rectangle({ natural: 'water' }, [-60, -60, -30, -30]),
   point({ place: 'neighbourhood', name: 'Moda' }, [20, 20]),
@@ -54,7 +71,13 @@ async function mapServerFor(t, features) {
     return Object.fromEntries(layers.map(([name, layer]) => [name, featuresOf(layer).map(describe).sort()]));
   }
 
-  return { ...server, load, layersAt, drawnAt, basemap: async () => (await server.call('GET', '/basemap')).body };
+  return {
+    ...server,
+    load,
+    layersAt,
+    drawnAt,
+    basemap: async () => (await server.call('GET', '/basemap')).body,
+  };
 }
 
 test('with no map loaded there are no bounds and no tiles', async (t) => {
@@ -82,7 +105,9 @@ test('a street is drawn within a metre of where it is', async (t) => {
   const { layersAt } = await mapServerFor(t, [MODA_STREET]);
   const { x, y, z } = tileAt([0, 0], 15);
   const drawn = (await layersAt([0, 0])).street.feature(0).toGeoJSON(x, y, z).geometry.coordinates;
-  MODA_STREET.geometry.coordinates.forEach((position, at) => assert.ok(distanceMetres(toPoint(position), toPoint(drawn[at])) < 1));
+  MODA_STREET.geometry.coordinates.forEach((position, at) =>
+    assert.ok(distanceMetres(toPoint(position), toPoint(drawn[at])) < 1),
+  );
 });
 
 test('there is no sea where the boundaries leave streets out', async (t) => {
@@ -109,7 +134,12 @@ test('replacing drops the earlier map and its credit', async (t) => {
 });
 
 test('a map of more features than one read takes is drawn whole', async (t) => {
-  const streets = Array.from({ length: 4100 }, (_, at) => street(`${at}`, [[at / 20, 0], [at / 20, 50]]));
+  const streets = Array.from({ length: 4100 }, (_, at) =>
+    street(`${at}`, [
+      [at / 20, 0],
+      [at / 20, 50],
+    ]),
+  );
   const { drawnAt } = await mapServerFor(t, streets);
   assert.equal((await drawnAt([0, 0], 12)).street.length, streets.length);
 });
@@ -117,7 +147,9 @@ test('a map of more features than one read takes is drawn whole', async (t) => {
 test('a tile is compressed on request, and cached for good only under the current version', async (t) => {
   const { call, basemap } = await mapServerFor(t, TOWN);
   const path = pathOf(tileAt([0, 0], 15));
-  const current = await call('GET', `${path}?v=${(await basemap()).version}`, { headers: { 'accept-encoding': 'gzip, br' } });
+  const current = await call('GET', `${path}?v=${(await basemap()).version}`, {
+    headers: { 'accept-encoding': 'gzip, br' },
+  });
   const stale = await call('GET', `${path}?v=old`);
   assert.equal(current.headers['content-encoding'], 'gzip');
   assert.deepEqual(gunzipSync(current.body), stale.body);
@@ -141,14 +173,34 @@ test('a byte-order mark, CRLF and empty lines change nothing', async (t) => {
 test('a bad map is refused with its cause, and the loaded one stays', async (t) => {
   const { load, basemap } = await mapServerFor(t, TOWN);
   const before = await basemap();
-  const second = (geometry, properties = { highway: 'primary' }) => mapFile([MODA_STREET, { properties, geometry }]);
-  const openRing = [[[0, 0], [1, 0], [1, 1], [0, 1]]];
+  const second = (geometry, properties = { highway: 'primary' }) =>
+    mapFile([MODA_STREET, { properties, geometry }]);
+  const openRing = [
+    [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 1],
+    ],
+  ];
   const huge = fileOf('');
   truncateSync(huge, 201 * 1024 * 1024);
   const cases = [
-    [second({ type: 'LineString', coordinates: [[29, 41], [3231000, 5010000]] }), /feature 2, geometry\.coordinates\[1\]\[0\]: Enter a longitude/],
+    [
+      second({
+        type: 'LineString',
+        coordinates: [
+          [29, 41],
+          [3231000, 5010000],
+        ],
+      }),
+      /feature 2, geometry\.coordinates\[1\]\[0\]: Enter a longitude/,
+    ],
     [second({ type: 'LineString', coordinates: [[29, 41]] }), /feature 2, .*two positions/],
-    [second({ type: 'Polygon', coordinates: openRing }, { leisure: 'park' }), /feature 2, .*end where it begins/],
+    [
+      second({ type: 'Polygon', coordinates: openRing }, { leisure: 'park' }),
+      /feature 2, .*end where it begins/,
+    ],
     [second(MODA_STREET.geometry, { highway: 'primary', name: 'a\0' }), /feature 2, properties\.name: /],
     [mapFile([rectangle({ building: 'yes' }, [0, 0, 9, 9])]), /holds no streets or places/],
     [fileOf(JSON.stringify(MODA_STREET)), /must be a GeoJSON FeatureCollection/],

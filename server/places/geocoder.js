@@ -46,7 +46,8 @@ function rankerFor(typed) {
     if (entry.ownKey === typedOwnKey) return 1;
     if (beginsWords(typed, entry.nameWords)) return entry.key.startsWith(typed[0]) ? 2 : 3;
     // A district's name narrows a search for a street, but alone it does not list all of its streets.
-    return typed.some((word) => beginsWords([word], entry.nameWords)) ? 4 : null;
+    if (!typed.some((word) => !isKindWord(word) && beginsWords([word], entry.nameWords))) return null;
+    return ` ${typedKey} `.includes(` ${entry.key} `) ? 4 : 5;
   };
 }
 

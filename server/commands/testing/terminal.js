@@ -41,7 +41,11 @@ export async function terminalFor(t) {
     const address = await waitForAddress(child);
     const get = async (path) => (await fetch(address + path)).json();
     const post = (path, body) =>
-      fetch(address + path, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });
+      fetch(address + path, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+      });
     return { child, ended, address, get, post, printed: () => printed };
   }
 

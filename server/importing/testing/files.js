@@ -53,20 +53,32 @@ export const cafesFile = (cafes) => fileOf(jsonLines(cafes));
 
 export const positionAt = ([east, north]) => toPosition(offsetPoint(MODA, { east, north }));
 
-const feature = (properties, type, coordinates) => ({ type: 'Feature', properties, geometry: { type, coordinates } });
+const feature = (properties, type, coordinates) => ({
+  type: 'Feature',
+  properties,
+  geometry: { type, coordinates },
+});
 
 export const point = (properties, spot) => feature(properties, 'Point', positionAt(spot));
 
-export const street = (name, spots, highway = 'residential') => feature({ highway, name }, 'LineString', spots.map(positionAt));
+export const street = (name, spots, highway = 'residential') =>
+  feature({ highway, name }, 'LineString', spots.map(positionAt));
 
 export function rectangle(properties, [west, south, east, north]) {
-  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
   return feature(properties, 'Polygon', [ring.map(positionAt)]);
 }
 
 export const district = (name, box) => rectangle({ boundary: 'administrative', name }, box);
 
-export const geoJson = (features, members) => JSON.stringify({ type: 'FeatureCollection', ...members, features }, null, 1);
+export const geoJson = (features, members) =>
+  JSON.stringify({ type: 'FeatureCollection', ...members, features }, null, 1);
 
 export const mapFile = (features, members) => fileOf(geoJson(features, members));
 
