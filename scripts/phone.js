@@ -2,9 +2,10 @@ import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { waitForAddress } from '../server/testing/processes.js';
+import { MOBILE_DIR, resolveInApp } from './expo.js';
 import { ensureInstalled } from './support/install.js';
 import { localAddress } from './support/network.js';
-import { ROOT, announce, fail, npmScript } from './support/run.js';
+import { ROOT, announce, fail } from './support/run.js';
 
 const host =
   process.env.REACT_NATIVE_PACKAGER_HOSTNAME ||
@@ -25,8 +26,8 @@ const address = await waitForAddress(demo).catch(() => process.exit(1));
 
 announce('Scan the QR code with a phone that has Expo Go and is on this network');
 // Metro's cache would keep an earlier address.
-const expo = spawn(process.execPath, [npmScript(), 'exec', '--no', '--', 'expo', 'start', '--clear'], {
-  cwd: join(ROOT, 'mobile'),
+const expo = spawn(process.execPath, [resolveInApp('expo/bin/cli'), 'start', '--clear'], {
+  cwd: MOBILE_DIR,
   stdio: 'inherit',
   env: {
     ...process.env,
