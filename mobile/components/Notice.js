@@ -12,6 +12,7 @@ export function Notice({
   tone = 'brand',
   actionLabel,
   onAction,
+  maxScale,
   style,
 }) {
   const styles = useStyles();
@@ -20,12 +21,12 @@ export function Notice({
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
       <Icon name={icon} color={ink} />
-      <Text variant="small" color={ink} style={styles.message}>
+      <Text variant="small" color={ink} maxScale={maxScale} style={styles.message}>
         {message}
       </Text>
       {onAction && (
         <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="small" weight="bold" color={ink} style={styles.actionLabel}>
+          <Text variant="small" weight="bold" color={ink} maxScale={maxScale} style={styles.actionLabel}>
             {actionLabel}
           </Text>
         </Touchable>

@@ -6,7 +6,7 @@ import { selectIsOffline } from '../redux/slices/server.slice';
 import { Tag } from './Tag';
 
 /** Shows while the server cannot be reached. `since` is when what is on screen was true. */
-export function OfflineTag({ since }) {
+export function OfflineTag({ since, ...tag }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
   const age = useSelector((state) => since && ageText(since, selectNow(state)));
@@ -16,6 +16,7 @@ export function OfflineTag({ since }) {
       tone="brand"
       icon="cloud-off-outline"
       label={age ? `${t('common.offline')} · ${age}` : t('common.offline')}
+      {...tag}
     />
   );
 }

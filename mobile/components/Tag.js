@@ -5,14 +5,14 @@ import { themedStyles, useTheme } from './themes/theme';
 import { TONES } from './themes/tones';
 
 /** A small fact that cannot be tapped. */
-export function Tag({ label, tone = 'neutral', icon }) {
+export function Tag({ label, tone = 'neutral', icon, maxScale }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <Text variant="caption" weight="medium" color={ink} style={styles.label}>
+      <Text variant="caption" weight="medium" color={ink} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>
     </View>

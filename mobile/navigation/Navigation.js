@@ -9,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../components/themes/theme';
 import { useClockTicks } from '../hooks/useClockTicks';
+import { useLoadOnce } from '../hooks/useLoadOnce';
 import { useLocationWatch } from '../hooks/useLocationWatch';
+import { useAboutQuery } from '../redux/api/places';
 import { useCustomerServices } from './customerScreens';
 import { linking } from './links';
 import { screenLayout } from './screenLayout';
@@ -22,6 +24,7 @@ const Stack = createNativeStackNavigator();
 function Services({ navigation }) {
   useClockTicks();
   useLocationWatch();
+  useLoadOnce(useAboutQuery);
   useCustomerServices(navigation);
   return null;
 }

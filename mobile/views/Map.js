@@ -1,14 +1,46 @@
-import { useWindowDimensions, View } from 'react-native';
-import { MapCanvas } from '../components/map/canvas/MapCanvas';
+import { DealsMap } from '../components/map/DealsMap';
+import { MapControls } from '../components/map/MapControls';
+import { MapLayout } from '../components/map/MapLayout';
+import { useFirstView } from '../hooks/map/useFirstView';
+import { useMapCamera } from '../hooks/map/useMapCamera';
+import { useMapFrame } from '../hooks/map/useMapFrame';
+import { useMapMoves } from '../hooks/map/useMapMoves';
+import { usePinChoice } from '../hooks/map/usePinChoice';
+import { useScene } from '../hooks/map/useScene';
+import { useSearch } from '../hooks/map/useSearch';
 
 export function MapScreen() {
-  const { width, height } = useWindowDimensions();
+  const frame = useMapFrame();
+  const camera = useMapCamera(frame);
+  const moves = useMapMoves(camera, frame);
+  const scene = useScene();
+  const { chosenPin, choosePin, dropPin } = usePinChoice({ scene, camera, frame });
+  const search = useSearch((place) => {
+    dropPin();
+    moves.toPlace(place);
+  });
+  useFirstView(camera, frame);
+
   return (
-    <View style={{ flex: 1 }}>
-      <MapCanvas
-        frame={{ width, height, top: 0, bottom: 0 }}
-        initialCamera={{ lat: 40.9868, lon: 29.0275, zoom: 15 }}
-      />
-    </View>
+    <MapLayout
+      frame={frame}
+      scene={scene}
+      moves={moves}
+      isSearching={search.isOpen}
+      chosenPin={chosenPin}
+      onDropPin={dropPin}
+      controls={<MapControls scene={scene} search={search} />}
+      map={
+        <DealsMap
+          frame={frame}
+          canvasProps={camera.canvasProps}
+          pins={scene.pins}
+          chosenPin={chosenPin}
+          onPinPress={choosePin}
+          onPress={dropPin}
+          onLocate={moves.toUser}
+        />
+      }
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { wrapLongitude } from '../../../rules/geo.js';
+import { boxCentre, wrapLongitude } from '../../../rules/geo.js';
 import { latToY, lonToX, worldPoints, xToLon, yToLat } from '../../../rules/mercator.js';
 
 // A camera is { lat, lon, zoom }: the place at the focus, and how close it is.
@@ -7,7 +7,11 @@ import { latToY, lonToX, worldPoints, xToLon, yToLat } from '../../../rules/merc
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 19;
 
-export const clampZoom = (zoom, min = MIN_ZOOM, max = MAX_ZOOM) => Math.max(min, Math.min(max, zoom));
+const EDGE_MARGIN_POINTS = 28;
+/** Cafés drawn closer than this may share a pin. */
+const PARTED_POINTS = 64;
+
+export const clampZoom = (zoom) => Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
 
 /** The middle of the uncovered map, in screen points. */
 export const focusOf = ({ width, height, top, bottom }) => ({ x: width / 2, y: (top + height - bottom) / 2 });
@@ -36,15 +40,34 @@ export function pointsApart(a, b, zoom) {
   };
 }
 
-/** The closest zoom that, with `centre` at the focus, shows every place at least `margin` points from an edge. */
-export function zoomToShow(centre, places, frame, margin) {
+/** The closest zoom that, with `centre` at the focus, shows a whole pin at every place. */
+export function zoomToShow(centre, places, frame) {
   const focus = focusOf(frame);
-  const room = { x: Math.max(1, focus.x - margin), y: Math.max(1, focus.y - frame.top - margin) };
+  const room = {
+    x: Math.max(1, focus.x - EDGE_MARGIN_POINTS),
+    y: Math.max(1, focus.y - frame.top - EDGE_MARGIN_POINTS),
+  };
   const zooms = places.map((place) => {
     const apart = pointsApart(centre, place, 0);
     return Math.log2(Math.min(room.x / apart.x, room.y / apart.y));
   });
-  return Math.min(...zooms);
+  return clampZoom(Math.min(...zooms));
+}
+
+/** The widest zoom at which no two of the places share a pin. Infinite for two at one spot. */
+export function zoomToPart(places) {
+  const gaps = places.flatMap((a, index) => places.slice(index + 1).map((b) => pointsApart(a, b, 0)));
+  return Math.log2(PARTED_POINTS / Math.min(...gaps.map(({ x, y }) => Math.max(x, y))));
+}
+
+export const cornersOf = ([west, south, east, north]) => [
+  { lat: south, lon: west },
+  { lat: north, lon: east },
+];
+
+export function cameraOnBox(box, frame) {
+  const centre = boxCentre(box);
+  return { ...centre, zoom: zoomToShow(centre, cornersOf(box), frame) };
 }
 
 /** Maps report a camera that has not moved with a little rounding noise. */

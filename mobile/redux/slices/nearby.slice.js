@@ -34,3 +34,5 @@ export const nearbyReducer = persisted(slice, { keep: ['saved'] });
 export const selectView = (state) => state.nearby.view;
 export const selectFilters = (state) => state.nearby.filters;
 export const selectSavedReply = (state) => state.nearby.saved;
+
+export const hasAnyFilter = (filters) => Object.values(filters).some(Boolean);

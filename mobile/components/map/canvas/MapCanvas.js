@@ -36,7 +36,7 @@ async function readCamera(map, frame) {
 
 /**
  * A map that fills its parent, which must be `frame` in size. Its ref has `moveTo(camera, { animated })`.
- * `onSettle(camera)` follows every move, and `onGesture()` the user's own. Children are markers and lines.
+ * `onGesture()` starts each move of the user's, and `onSettle(camera)` ends it. Children are markers and lines.
  */
 export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGesture, onPress, children }) {
   const { isDark } = useTheme();
@@ -88,6 +88,8 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={settle}
+      // Apple's map does not say whether a move was a gesture.
+      onTouchMove={onGesture}
       onPanDrag={onGesture}
       onDoublePress={onGesture}
       onRegionChangeStart={(region, details) => details?.isGesture && onGesture?.()}

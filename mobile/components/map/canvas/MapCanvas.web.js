@@ -9,7 +9,8 @@ import {
   useState,
 } from 'react';
 import { createPortal } from 'react-dom';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useLoadOnce } from '../../../hooks/useLoadOnce';
 import { useBasemapQuery } from '../../../redux/api/places';
 import { Text } from '../../Text';
 import { themedStyles, useTheme } from '../../themes/theme';
@@ -21,16 +22,13 @@ import { cameraOf, toMaplibreCamera, toPlace, useMaplibre } from './useMaplibre.
 // The browser's twin of MapCanvas.js, which describes the props.
 
 const MOVE_MS = 400;
-const RETRY_MS = 10_000;
 
 const MapContext = createContext(null);
 
-/** Resolves to a count that goes up with each new style, which drops the lines drawn on the last. */
+/** Styles the map. `styleCount` goes up with each new style, which drops the lines drawn on the last. */
 function useBasemap(map) {
   const { colors } = useTheme();
-  const [hasLoaded, setHasLoaded] = useState(false);
-  const { data: basemap } = useBasemapQuery(undefined, { pollingInterval: hasLoaded ? 0 : RETRY_MS });
-  if (basemap && !hasLoaded) setHasLoaded(true);
+  const basemap = useLoadOnce(useBasemapQuery);
   const [styleCount, setStyleCount] = useState(0);
   useEffect(() => {
     if (!map) return undefined;
@@ -45,22 +43,35 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
   const styles = useStyles();
   const container = useRef(null);
   const wantedCamera = useRef(initialCamera);
+  const isUserMoving = useRef(false);
   const { map, Marker } = useMaplibre(container, wantedCamera, label);
   const { styleCount, attribution } = useBasemap(map);
 
   useImperativeHandle(ref, () => ({
     moveTo(camera, { animated = true } = {}) {
       wantedCamera.current = camera;
+      isUserMoving.current = false;
       map?.easeTo({ ...toMaplibreCamera(camera), duration: animated ? MOVE_MS : 0 });
     },
   }));
 
   useEffect(() => {
-    map?.setPadding({ top: frame.top, bottom: frame.bottom, left: 0, right: 0 }).resize();
+    const padding = { top: frame.top, bottom: frame.bottom, left: 0, right: 0 };
+    map?.resize().jumpTo({ ...toMaplibreCamera(wantedCamera.current), padding });
   }, [map, frame]);
 
-  const settle = useEffectEvent(() => onSettle?.(cameraOf(map)));
-  const startMove = useEffectEvent((event) => event.originalEvent && onGesture?.());
+  const startMove = useEffectEvent(({ originalEvent }) => {
+    if (!originalEvent) return;
+    isUserMoving.current = true;
+    onGesture?.();
+  });
+  // `moveTo` lands exactly where it was told, so only the user's own moves need reporting.
+  const settle = useEffectEvent(() => {
+    if (!isUserMoving.current) return;
+    isUserMoving.current = false;
+    wantedCamera.current = cameraOf(map);
+    onSettle?.(wantedCamera.current);
+  });
   const press = useEffectEvent(({ originalEvent, lngLat }) => {
     if (originalEvent.target === map.getCanvas()) onPress?.(toPlace(lngLat));
   });
@@ -131,7 +142,8 @@ export function MapDashedLine({ places, color }) {
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   ground: {
-    ...StyleSheet.absoluteFillObject,
+    position: 'absolute',
+    inset: 0,
     zIndex: 0,
     overflow: 'hidden',
     backgroundColor: colors.map.land,

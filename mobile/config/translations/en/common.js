@@ -50,6 +50,7 @@ export const units = {
   min: '{{amount}} min',
   km: '{{amount}} km',
   m: '{{amount}} m',
+  thousands: '{{amount}}k',
   percentOff: '−{{percent}}%',
   justNow: 'just now',
   minutesAgo: '{{count}} min ago',

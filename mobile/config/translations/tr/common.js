@@ -55,6 +55,7 @@ export const units = {
   min: '{{amount}} dk',
   km: '{{amount}} km',
   m: '{{amount}} m',
+  thousands: '{{amount}} B',
   percentOff: '−%{{percent}}',
   justNow: 'az önce',
   minutesAgo: '{{count}} dk önce',
