@@ -37,7 +37,8 @@ export function ensureInstalled() {
   }
   if (!canOpenSqlite()) {
     announce('Setting up SQLite (about two minutes where it must be compiled)');
-    runNpm(['rebuild', 'better-sqlite3', '--ignore-scripts=false', '--foreground-scripts']);
+    const onEveryCore = { env: { JOBS: 'max', ...process.env } };
+    runNpm(['rebuild', 'better-sqlite3', '--ignore-scripts=false', '--foreground-scripts'], onEveryCore);
     if (!canOpenSqlite()) fail('SQLite was not set up. Compiling it needs Python 3 and a C++ compiler.');
   }
 }

@@ -3,6 +3,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import sharp from 'sharp';
 import { HOUR, toIso } from '../../../rules/time.js';
 import { temporaryFolder } from '../../testing/folders.js';
+import { startKeyServer } from '../../testing/keyServer.js';
 import { MODA } from '../../testing/seeds.js';
 import { createTestServer } from '../../testing/testServer.js';
 import { UNLIMITED_RATE } from './deployment.js';
@@ -43,19 +44,20 @@ export function photoForm(bytes) {
 
 export const SMALL_PHOTO = await blankImage(8, 8).jpeg().toBuffer();
 
-/** A test server with no web build, and in `routes` each "METHOD /path" that Fastify was given. */
-export async function createListedServer(options) {
+/** A test server with every sign-in and no web build. `routes` has each "METHOD /path" that Fastify was given. */
+export async function createListedServer() {
+  const { providerKeysUrls, close } = await startKeyServer();
   const routes = new Set();
   const listRoutes = ({ fastify }) =>
     fastify.addHook('onRoute', ({ method, url }) => {
       for (const each of [method].flat()) if (each !== 'HEAD') routes.add(`${each} ${url}`);
     });
   subscribe('fastify.initialization', listRoutes);
-  const env = { ...UNLIMITED_RATE, BILLING: 'local' };
-  const server = await createTestServer({ env, webRoot: temporaryFolder(), ...options });
+  const env = { ...UNLIMITED_RATE, BILLING: 'local', APPLE_CLIENT_IDS: 'app', GOOGLE_CLIENT_IDS: 'app' };
+  const server = await createTestServer({ env, providerKeysUrls, webRoot: temporaryFolder() });
   unsubscribe('fastify.initialization', listRoutes);
   await server.app.ready();
-  return { ...server, routes: [...routes] };
+  return { ...server, routes: [...routes], close: () => server.close().finally(close) };
 }
 
 /** New people, each with the things that a route may be about. */
