@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY, MINUTE, toMillis } from '../time.js';
+import { DAY, MINUTE, toMillis, TURKEY_OFFSET, turkeyClock } from '../time.js';
 import { offerFields, withOfferRules } from './offer.js';
 import { PROBLEMS } from './problems.js';
 import { priceAsTyped, typedCount, typedPrice } from './typedNumbers.js';
@@ -67,4 +67,16 @@ export function nextRunOf(offer, now) {
   const endsAt = toMillis(offer.endsAt);
   const days = Math.max(1, Math.floor((now - endsAt) / DAY) + 1);
   return { ...offer, startsAt: toMillis(offer.startsAt) + days * DAY, endsAt: endsAt + days * DAY };
+}
+
+/** A time as the pickers hold it: Turkey's { date: "2027-03-10", time: "08:30" }. */
+export const toWallClock = (time) => ({
+  date: turkeyClock(time).format('YYYY-MM-DD'),
+  time: turkeyClock(time).format('HH:mm'),
+});
+
+/** Null while either part is missing. */
+export function fromWallClock({ date, time }) {
+  const millis = Date.parse(`${date}T${time}:00Z`) - TURKEY_OFFSET;
+  return Number.isNaN(millis) ? null : millis;
 }

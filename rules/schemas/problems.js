@@ -12,7 +12,6 @@ export const PROBLEMS = {
   paymentOptions: 'Choose at least one way to pay',
   clockTime: 'Enter a time such as 08:30',
   taxNumber: 'Enter a valid 10-digit tax number or 11-digit identity number',
-  pin: 'Place the pin on your café',
   notAnImage: 'Choose a JPEG, PNG or WebP picture',
   tooManyPixels: 'Choose a photo of at most 64 megapixels',
   unknownPhoto: 'Upload the photo again',

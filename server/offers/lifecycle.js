@@ -1,4 +1,5 @@
 import { offerStatusAt } from '../../rules/offers.js';
+import { isPlanActive } from '../../rules/plans.js';
 import { Refusal } from '../../rules/refusals/index.js';
 import { changedOfferSchema } from '../../rules/schemas/offer.js';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
@@ -6,7 +7,7 @@ import { lockCafe } from '../cafes/queries.js';
 import { invalidFrom } from '../http/errors.js';
 import { recordChange } from '../live/changes.js';
 import { announceOffer } from '../notifications/announce.js';
-import { isActive, subscriptionOf } from '../subscriptions/rows.js';
+import { subscriptionOf } from '../subscriptions/rows.js';
 import { newOfferRow } from './rows.js';
 
 export const MAX_UNFINISHED_OFFERS = 500;
@@ -101,7 +102,7 @@ export function publishOffer({ db, clock }, owner, offerId) {
     const plan = await db.locking(subscriptionOf(tx, owner.id), 'subscriptions').executeTakeFirst();
     const { cafe, offer } = await lockOwnOffer(db, tx, owner, offerId);
     const now = clock.now();
-    if (!isActive(plan, now)) throw new Refusal('no_subscription');
+    if (!isPlanActive(plan, now)) throw new Refusal('no_subscription');
     if (cafe.status === 'suspended') throw new Refusal('cafe_suspended');
     refuseIfEnded(offer, now);
     if (offer.endsAt <= now) throw new Refusal('end_has_passed');

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
@@ -72,6 +74,18 @@ test('a photo may have 15 MB and 64 megapixels, and no more', async (t) => {
   const vast = Buffer.from(JPEG);
   vast.set([0x23, 0x28, 0x23, 0x28], vast.indexOf(Buffer.from([0xff, 0xc0])) + 5);
   assert.deepEqual((await uploadPhoto(server, user, vast)).body.fields, { photo: PROBLEMS.tooManyPixels });
+});
+
+test('an upload that goes on past the limit is refused before it ends', async (t) => {
+  const server = await serverFor(t);
+  const { token } = await server.addUser();
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  const upload = request(`${await server.listen()}/photos`, { method: 'POST', headers });
+  upload.write('--x\r\nContent-Disposition: form-data; name="photo"; filename="a"\r\n\r\n');
+  upload.write(Buffer.alloc(MAX_PHOTO_BYTES * 1.25));
+  const [response] = await once(upload, 'response');
+  upload.destroy();
+  assert.equal(response.statusCode, 413);
 });
 
 test("an account's uploads are limited, and another's are not held up", async (t) => {

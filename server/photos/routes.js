@@ -1,24 +1,12 @@
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
-import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
-import { Refusal } from '../../rules/refusals/index.js';
 import { idField } from '../../rules/schemas/fields.js';
-import { badPhoto, encodePhoto } from './encoding.js';
+import { encodePhoto } from './encoding.js';
 import { countUpload, loadPhoto, savePhoto, tidyPhotos } from './store.js';
+import { FORM_LIMITS, readUpload } from './upload.js';
 
-const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 // Only describes: a file is streamed past the route's schemas.
 const BYTES = { type: 'string', format: 'binary' };
-
-async function readUpload(request) {
-  try {
-    const file = await request.file();
-    return await file.toBuffer();
-  } catch (error) {
-    // Anything else is a body that is not a whole form with a file in it.
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? new Refusal('photo_too_large') : badPhoto();
-  }
-}
 
 export default async function photoRoutes(app) {
   const { context } = app;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isPlanActive } from '../../rules/plans.js';
 import { isoTime } from '../../rules/schemas/replies.js';
 import { toIso } from '../../rules/time.js';
 
@@ -17,11 +18,8 @@ export const newSubscriptionRow = (userId, expiresAt) => ({
   expiresAt,
 });
 
-/** The `active` column only records whether the lapse has been applied, so the clock counts too. */
-export const isActive = (row, now) => row?.active === 1 && now < row.expiresAt;
-
 export const toSubscription = (row, now) => ({
-  active: isActive(row, now),
+  active: isPlanActive(row, now),
   productId: row.productId,
   expiresAt: toIso(row.expiresAt),
 });

@@ -1,0 +1,2 @@
+/** A phone reads QR codes by itself. */
+export async function prepareQrReader() {}
