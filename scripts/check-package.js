@@ -50,16 +50,23 @@ async function checkServed(address) {
   assert.ok(pins.length > 0, 'The demo has no pins');
 }
 
-async function checkInstallFrom(source) {
-  announce(`Installing ${source} in an empty folder`);
-  const folder = temporaryFolder();
-  assert.ok(runNpm(['install', '--prefix', folder, source], { cwd: folder, env: userEnv }), 'Install failed');
+const webAssetsIn = (root) => readdirSync(join(root, 'web/assets'), { recursive: true }).sort();
 
+function checkInstalled(folder) {
   const installed = Object.keys(JSON.parse(readFileSync(join(folder, 'package-lock.json'))).packages);
   assert.deepEqual(
     installed.filter((path) => APP_ONLY_PACKAGE.test(path)),
     [],
   );
+  // Metro files fonts under a folder named node_modules, which packing must not drop.
+  assert.deepEqual(webAssetsIn(join(folder, 'node_modules/cafe-deals')), webAssetsIn(ROOT));
+}
+
+async function checkInstallFrom(source) {
+  announce(`Installing ${source} in an empty folder`);
+  const folder = temporaryFolder();
+  assert.ok(runNpm(['install', '--prefix', folder, source], { cwd: folder, env: userEnv }), 'Install failed');
+  checkInstalled(folder);
 
   // In a group of its own, so that one signal reaches npx and the server, as Ctrl-C does.
   const demo = spawn('npx', ['--no', 'cafe-deals', 'demo'], {
@@ -72,7 +79,7 @@ async function checkInstallFrom(source) {
     process.kill(-demo.pid, 'SIGINT');
     return once(demo, 'close');
   });
-  console.log(`It serves the map and the API, with ${installed.length - 1} packages and no Expo.`);
+  console.log('It serves the map and the API, with neither Expo nor React Native installed.');
 }
 
 ensureInstalled();
