@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { CODE_ALPHABET, codeExpiry, codeStatusAt, readCodeValue } from './codes.js';
+import { CODE_ALPHABET, codeExpiry, codeStatusAt, readCodeValue, walkOutlastsCode } from './codes.js';
 import { MINUTE } from './time.js';
 
 test('the alphabet has no 0, O, 1 or I', () => {
@@ -38,4 +38,8 @@ test('only an open code expires, and at its very moment', () => {
   assert.equal(codeStatusAt({ status: 'open', expiresAt: 100 }, 99), 'open');
   assert.equal(codeStatusAt({ status: 'open', expiresAt: 100 }, 100), 'expired');
   assert.equal(codeStatusAt({ status: 'redeemed', expiresAt: 100 }, 100), 'redeemed');
+});
+
+test('a walk of 30 minutes fits a code, and one of 31 does not', () => {
+  assert.deepEqual([1846, 1847].map(walkOutlastsCode), [false, true]);
 });

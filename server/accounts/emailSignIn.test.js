@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { PassThrough } from 'node:stream';
-import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { mailServerFor } from '../testing/mailServer.js';
 import { serverFor } from '../testing/testServer.js';
 import { tallyAtOnce, twinServersFor } from '../testing/twinServers.js';
 import { printingMailer, smtpMailer } from './mailers.js';
@@ -24,23 +22,9 @@ async function mailedCode(server, address) {
   return codeIn(server.outbox.at(-1).text);
 }
 
-async function startSmtpServer(t, options) {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      done();
-    },
-    ...options,
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  const stop = () => new Promise((resolve) => smtp.close(resolve));
-  t.after(stop);
-  return { inbox, stop, mailer: smtpMailer({ SMTP_URL, MAIL_FROM: 'deals@example.com' }) };
+async function startSmtpServer(t) {
+  const smtp = await mailServerFor(t);
+  return { ...smtp, mailer: smtpMailer({ SMTP_URL: smtp.url, MAIL_FROM: 'deals@example.com' }) };
 }
 
 test('a code sent through a real mail server signs in, in either language', async (t) => {
@@ -67,10 +51,9 @@ test('a mail server that is down gets a clear message, and uses up none of the c
 });
 
 test('a refused recipient is not logged', async (t) => {
-  const onRcptTo = ({ address }, session, done) => done(new Error(`No such user ${address}`));
-  const { mailer } = await startSmtpServer(t, { onRcptTo });
+  const { mailer } = await startSmtpServer(t);
   const logStream = new PassThrough();
-  await ask(await serverFor(t, { mailer, logStream }));
+  await ask(await serverFor(t, { mailer, logStream }), 'deniz@refused.example');
   const log = String(logStream.read());
   assert.match(log, /RCPT TO/);
   assert.doesNotMatch(log, /deniz/);

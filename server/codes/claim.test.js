@@ -74,6 +74,17 @@ test('codes are listed newest first, even within a millisecond', async (t) => {
   assert.equal((await server.call('GET', `/offers/${offer.id}`, { as })).body.myCode.id, ids[0]);
 });
 
+test('a list of several pages holds each code once', async (t) => {
+  const { server, offer, as } = await sceneOn(await serverFor(t));
+  const rows = Array.from({ length: 400 }, (_, index) => ({
+    ...newCodeRow(offer, { userId: as.id, claimNumber: Math.floor(index / 7) }, NOON),
+    status: 'expired',
+  }));
+  await server.db.write((tx) => tx.insertInto('codes').values(rows).execute());
+  const { codes } = (await server.call('GET', '/codes', { as })).body;
+  assert.deepEqual(codes.map(({ id }) => id).sort(), rows.map(({ id }) => id).sort());
+});
+
 test('a value that an open code has is drawn again', async (t) => {
   const { server, offer, as } = await sceneOn(await serverFor(t));
   const other = await server.addUser();

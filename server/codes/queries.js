@@ -1,5 +1,8 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { toPublicCode } from './replies.js';
+
+const PAGE_SIZE = 200;
 
 /** Written out, not bound, so that both engines plan with the partial indexes on open codes. */
 export const IS_OPEN = sql`codes.status = 'open'`;
@@ -18,10 +21,17 @@ export const selectCodes = (connection) =>
 const newestOf = (db, userId) =>
   selectCodes(db.read).where('codes.userId', '=', userId).orderBy('codes.claimNumber', 'desc');
 
-export async function listCodes({ db, clock }, userId) {
-  const rows = await newestOf(db, userId).execute();
-  const now = clock.now();
-  return rows.map((row) => toPublicCode(row, now));
+/** The user's codes, newest first, a page at a time, with other requests served in between. */
+export async function* pagesOfCodes({ db, clock }, userId) {
+  const firstPage = newestOf(db, userId).orderBy('codes.id', 'desc').limit(PAGE_SIZE);
+  let rows = await firstPage.execute();
+  while (rows.length > 0) {
+    yield rows.map((row) => toPublicCode(row, clock.now()));
+    if (rows.length < PAGE_SIZE) return;
+    await yieldToRequests();
+    const { claimNumber, id } = rows.at(-1);
+    rows = await firstPage.where(sql`("claimNumber", codes.id) < (${claimNumber}, ${id})`).execute();
+  }
 }
 
 /** The user's latest code for the offer, or null. */

@@ -6,7 +6,7 @@ import { limitToShare } from '../accounts/rateShares.js';
 import { cancelCode } from './cancel.js';
 import { claimOffer } from './claim.js';
 import { expiryJob } from './expiry.js';
-import { listCodes } from './queries.js';
+import { pagesOfCodes } from './queries.js';
 import { codeSchema } from './replies.js';
 import { lookUpCode, redeemCode } from './till.js';
 
@@ -15,10 +15,17 @@ const CLAIMS_SHARE_OF_RATE_LIMIT = 1 / 100;
 const params = z.object({ id: idField });
 const codeAndOfferSchema = z.object({ code: codeSchema, offer: publicOfferSchema });
 
+/** Written page by page: one account's codes have no limit, and a long list written at once would stall the map. */
+async function codesAsJson(context, userId) {
+  const pages = [];
+  for await (const codes of pagesOfCodes(context, userId))
+    pages.push(codes.map((code) => JSON.stringify(code)).join());
+  return `{"codes":[${pages.join()}],"now":"${toIso(context.clock.now())}"}`;
+}
+
 function customerRoutes(app) {
   const { context } = app;
   const limitClaims = limitToShare(app, CLAIMS_SHARE_OF_RATE_LIMIT);
-  const withNow = (reply) => ({ ...reply, now: toIso(context.clock.now()) });
 
   app.post(
     '/offers/:id/claim',
@@ -33,7 +40,7 @@ function customerRoutes(app) {
     async (request, reply) => {
       await limitClaims(request.user.id);
       const claim = await claimOffer(context, request.params.id, request.user.id);
-      return reply.code(201).send(withNow(claim));
+      return reply.code(201).send({ ...claim, now: toIso(context.clock.now()) });
     },
   );
 
@@ -46,7 +53,7 @@ function customerRoutes(app) {
         response: { 200: z.object({ codes: z.array(codeSchema), now: isoTime }) },
       },
     },
-    async ({ user }) => withNow({ codes: await listCodes(context, user.id) }),
+    async ({ user }, reply) => reply.type('application/json').send(await codesAsJson(context, user.id)),
   );
 
   app.post(

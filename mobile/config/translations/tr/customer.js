@@ -63,7 +63,7 @@ export const code = {
   until: 'bitiş {{when}}',
   redeemed: '{{when}} · Afiyet olsun!',
   expired: '{{when}} · Zamanında kullanılmadı',
-  cancelled: 'Kullanım hakkı fırsata geri döndü',
+  cancelled: 'Artık kasada geçmez',
   cancel: 'İptal et',
   cancelQuestion: 'Kod iptal edilsin mi?',
   cancelWarning: 'Kod geçersiz olur ve bu hakkı başkası alabilir.',
