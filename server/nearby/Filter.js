@@ -1,9 +1,10 @@
-import { boxCentre, boxContains, distanceMetres } from '../../rules/geo.js';
+import { boxCentre, distanceMetres } from '../../rules/geo.js';
 import { searchWords } from '../../rules/search.js';
 import { walkMinutes, walkRadiusMetres } from '../../rules/walk.js';
 import { Search } from './Search.js';
+import { Box } from './tree/Box.js';
 import { categoryBits, kindsOf } from './tree/kinds.js';
-import { CHORD_TOLERANCE, chordOfMetres, unitVector } from './tree/sphere.js';
+import { CHORD_TOLERANCE, chordOfMetres, NO_CHORD, toVector } from './tree/sphere.js';
 
 /** A query's box and filters as tests on the index at one time. It must agree with `passesFilters` in rules/. */
 export class Filter {
@@ -11,14 +12,14 @@ export class Filter {
     const typedWords = q ? [...new Set(searchWords(q))] : [];
     this.root = index.rootAt(now);
     this.now = now;
-    this.box = bbox;
+    this.box = new Box(bbox);
     this.near = near;
-    this.origin = unitVector(near);
+    this.origin = toVector(near);
     this.categories = categoryBits(category);
     this.kinds = kindsOf(category, payment);
     this.openNow = openNow;
     this.maxWalk = maxWalk;
-    this.reach = maxWalk ? chordOfMetres(walkRadiusMetres(maxWalk)) : Infinity;
+    this.reach = maxWalk ? chordOfMetres(walkRadiusMetres(maxWalk)) : NO_CHORD;
     this.search = typedWords.length > 0 ? new Search(typedWords, index.vocabulary) : null;
   }
 
@@ -32,23 +33,16 @@ export class Filter {
   mayPassQuad(quad) {
     return (
       ((this.openNow ? quad.openKinds : quad.kinds) & this.kinds) !== 0 &&
-      this.#overlaps(quad) &&
+      this.box.overlaps(quad) &&
       (!this.maxWalk || quad.chordFrom(this.origin) <= this.reach + CHORD_TOLERANCE)
     );
-  }
-
-  /** Whether the box holds all of the quad. */
-  encloses(quad) {
-    const [west, south, east, north] = this.box;
-    if (quad.south < south || quad.north > north) return false;
-    return west <= east ? quad.west >= west && quad.east <= east : quad.west >= west || quad.east <= east;
   }
 
   /** Whether the café passes, with at least one of its offers. */
   passesCafe(block, cafe) {
     return (
       (block.kindsOf(cafe, this.openNow) & this.kinds) !== 0 &&
-      boxContains(this.box, block.point(cafe)) &&
+      block.isInside(cafe, this.box) &&
       (!this.maxWalk || this.#isInReach(block, cafe)) &&
       (!this.search || this.#hasMatch(block, cafe))
     );
@@ -70,15 +64,9 @@ export class Filter {
     return false;
   }
 
-  #overlaps(quad) {
-    const [west, south, east, north] = this.box;
-    if (quad.north < south || quad.south > north) return false;
-    return west <= east ? quad.east >= west && quad.west <= east : quad.east >= west || quad.west <= east;
-  }
-
   #isInReach(block, cafe) {
     const beyond = block.chordFrom(cafe, this.origin) - this.reach;
     if (Math.abs(beyond) > CHORD_TOLERANCE) return beyond < 0;
-    return walkMinutes(distanceMetres(this.near, block.point(cafe))) <= this.maxWalk;
+    return walkMinutes(distanceMetres(this.near, block.cafes[cafe])) <= this.maxWalk;
   }
 }

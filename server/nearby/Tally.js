@@ -1,8 +1,10 @@
 import { CATEGORIES } from '../../rules/offers.js';
 
+const NO_COUNTS = CATEGORIES.map(() => 0);
+
 /** A sum over some cafés. `counts` ignores the category filter, and the rest obeys it. */
 export class Tally {
-  counts = CATEGORIES.map(() => 0);
+  counts = NO_COUNTS.slice();
   cafeCount = 0;
   west = Infinity;
   south = Infinity;
@@ -14,7 +16,8 @@ export class Tally {
   offer = 0;
 
   addCafe(block, cafe, offer) {
-    const { lat, lon } = block.point(cafe);
+    const lat = block.lat(cafe);
+    const lon = block.lon(cafe);
     this.cafeCount += 1;
     this.block = block;
     this.cafe = cafe;

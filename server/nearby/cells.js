@@ -26,9 +26,9 @@ class CellCounter {
     const filter = this.#filter;
     if (!filter.mayPassQuad(quad)) return;
     if (quad.level < this.#level) this.#countParts(quad, null);
-    else if (this.#tallyKey === null || !filter.encloses(quad))
-      this.#countParts(quad, tally ?? this.#cellAt(quad));
-    else (tally ?? this.#cellAt(quad)).addTally(this.#keptTally(quad));
+    else if (this.#tallyKey === null || !filter.box.encloses(quad))
+      this.#countParts(quad, tally ?? this.#cellAt(quad.column, quad.row));
+    else (tally ?? this.#cellAt(quad.column, quad.row)).addTally(this.#keptTally(quad));
   }
 
   #countParts({ children, block }, tally) {
@@ -38,7 +38,7 @@ class CellCounter {
     }
     for (let cafe = 0; cafe < block.cafeCount; cafe += 1) {
       if (this.#filter.passesCafe(block, cafe))
-        this.#countCafe(block, cafe, tally ?? this.#cellAt(block.spot(cafe)));
+        this.#countCafe(block, cafe, tally ?? this.#cellAt(block.column(cafe), block.row(cafe)));
     }
   }
 
@@ -63,9 +63,9 @@ class CellCounter {
     return tally;
   }
 
-  #cellAt(spot) {
-    const column = atLevel(spot.column, this.#level);
-    const row = atLevel(spot.row, this.#level);
+  #cellAt(spotColumn, spotRow) {
+    const column = atLevel(spotColumn, this.#level);
+    const row = atLevel(spotRow, this.#level);
     const key = keyWithinView(column, row);
     let cell = this.cells.get(key);
     if (!cell) this.cells.set(key, (cell = { column, row, tally: new Tally() }));

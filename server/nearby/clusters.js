@@ -65,7 +65,8 @@ export function clusterCells(cells, width) {
   const ranked = cells.map((cell) => ({ cell, rank: rankOf(cell) })).sort((a, b) => a.rank - b.rank);
   for (const { cell } of ranked) {
     const { west, south, east, north } = cell.tally;
-    const [lat, lon] = [(south + north) / 2, (west + east) / 2];
+    const lat = (south + north) / 2;
+    const lon = (west + east) / 2;
     const pin = { lat, lon, x: lonToX(lon) * width, y: latToY(lat) * width, cells: [cell] };
     const neighbour = board.nearest(pin);
     if (neighbour) {

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import { distanceMetres } from '../../rules/geo.js';
 import { compareNearest, LIST_LIMIT } from '../../rules/offers.js';
 import { Filter } from './Filter.js';
-import { CHORD_TOLERANCE } from './tree/sphere.js';
+import { CHORD_TOLERANCE, NO_CHORD } from './tree/sphere.js';
 
 /** Hands out the cafés that pass a filter, nearest first, opening only the quads that it must. */
 class NearestCafes {
@@ -15,21 +15,26 @@ class NearestCafes {
     this.#queueQuads(filter.startingQuads());
   }
 
-  /** The next café as { block, cafe }, with any whose distance is too like its own for chords to tell. */
-  next() {
-    const [quads, cafes] = [this.#quads, this.#cafes];
-    const tied = [];
-    for (let tiedUpTo = Infinity; ;) {
-      const quadChord = quads.length > 0 ? quads.peekValue() : Infinity;
-      const cafeChord = cafes.length > 0 ? cafes.peekValue() : Infinity;
-      if (Math.min(quadChord, cafeChord) >= tiedUpTo) return tied;
-      if (quadChord <= cafeChord) {
-        this.#open(quads.pop());
-      } else {
-        tied.push(cafes.pop());
-        tiedUpTo = cafeChord + CHORD_TOLERANCE;
-      }
+  /** The chord to the next café, or NO_CHORD after the last. */
+  nextChord() {
+    for (;;) {
+      const chord = this.#cafes.peekValue() ?? NO_CHORD;
+      if (this.#quads.length === 0 || this.#quads.peekValue() >= chord) return chord;
+      this.#open(this.#quads.pop());
     }
+  }
+
+  /** The café that `nextChord` found, as { block, cafe }. */
+  take() {
+    return this.#cafes.pop();
+  }
+
+  /** Takes the cafés that follow one at `chord` too closely for chords to put them in order. */
+  takeTiedWith(chord) {
+    const tied = [];
+    for (let last = chord; this.nextChord() <= last + CHORD_TOLERANCE; tied.push(this.take()))
+      last = this.nextChord();
+    return tied;
   }
 
   #open({ children, block }) {
@@ -62,7 +67,7 @@ function takeFromOne(found, { block, cafe }, filter, limit) {
 function takeFromTied(found, tied, filter, limit) {
   const entries = [];
   for (const { block, cafe } of tied) {
-    const metres = distanceMetres(filter.near, block.point(cafe));
+    const metres = distanceMetres(filter.near, block.cafes[cafe]);
     for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
       if (filter.passesOffer(block, offer))
         entries.push({ offer: block.offers[offer], cafe: block.cafes[cafe], metres });
@@ -80,10 +85,12 @@ export function findNearest(index, query, now) {
   const nearestCafes = new NearestCafes(filter);
   const found = { offers: [], cafes: [] };
   while (found.offers.length < limit) {
-    const tied = nearestCafes.next();
-    if (tied.length === 0) break;
-    if (tied.length === 1) takeFromOne(found, tied[0], filter, limit);
-    else takeFromTied(found, tied, filter, limit);
+    const chord = nearestCafes.nextChord();
+    if (chord === NO_CHORD) break;
+    const first = nearestCafes.take();
+    const tied = nearestCafes.takeTiedWith(chord);
+    if (tied.length === 0) takeFromOne(found, first, filter, limit);
+    else takeFromTied(found, [first, ...tied], filter, limit);
   }
   return found;
 }

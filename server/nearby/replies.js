@@ -3,6 +3,8 @@ import { CATEGORIES } from '../../rules/offers.js';
 import { isoTime, publicCafeSchema, publicOfferSchema } from '../../rules/schemas/replies.js';
 import { toIso } from '../../rules/time.js';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 const countsSchema = z.record(z.enum(CATEGORIES), z.int());
 
 export const offersReplySchema = z.object({

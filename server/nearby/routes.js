@@ -2,9 +2,8 @@ import { Catalogue } from './Catalogue.js';
 import { findNearest } from './nearest.js';
 import { findPins } from './pins.js';
 import { offersQuerySchema, pinsQuerySchema } from './query.js';
-import { offersBody, offersReplySchema, pinsBody, pinsReplySchema } from './replies.js';
+import { JSON_TYPE, offersBody, offersReplySchema, pinsBody, pinsReplySchema } from './replies.js';
 
-const JSON_TYPE = 'application/json; charset=utf-8';
 const FROM_MEMORY = { access: 'public', answersFromMemory: true };
 
 export default async function nearbyRoutes(app) {

@@ -1,4 +1,4 @@
-import { chordLength, unitVector } from './sphere.js';
+import { chordLength, toVector } from './sphere.js';
 
 // The columns of a café's row, and of an offer's.
 const [KINDS, OPEN_KINDS, LAT, LON, X, Y, Z, COLUMN, ROW, PAYMENTS, OFFERS_FROM, OFFERS_TO] =
@@ -26,7 +26,7 @@ export class Block {
     const [cafeRows, offerRows, words, offers] = [[], [], [], []];
     for (const cafe of cafes) {
       const { lat, lon, column, row, payments } = cafe;
-      const { x, y, z } = unitVector(cafe);
+      const { x, y, z } = toVector(cafe);
       const from = offers.length;
       for (const offer of cafe.offers) {
         const wordsFrom = words.length;
@@ -61,7 +61,8 @@ export class Block {
     let changesAt = Math.min(this.changesAt, schedule.until);
     let categories = 0;
     for (let offer = this.offersFrom(cafe); offer < this.offersTo(cafe); offer += 1) {
-      const [startsAt, endsAt] = [this.#offerField(offer, STARTS_AT), this.#offerField(offer, ENDS_AT)];
+      const startsAt = this.#offerField(offer, STARTS_AT);
+      const endsAt = this.#offerField(offer, ENDS_AT);
       if (now < endsAt) changesAt = Math.min(changesAt, now < startsAt ? startsAt : endsAt);
       if (this.isRunning(offer, now)) categories |= 1 << this.categoryIndex(offer);
     }
@@ -86,12 +87,24 @@ export class Block {
     return this.#cafeField(cafe, onlyIfOpen ? OPEN_KINDS : KINDS) | 0;
   }
 
-  point(cafe) {
-    return { lat: this.#cafeField(cafe, LAT), lon: this.#cafeField(cafe, LON) };
+  lat(cafe) {
+    return this.#cafeField(cafe, LAT);
   }
 
-  spot(cafe) {
-    return { column: this.#cafeField(cafe, COLUMN) | 0, row: this.#cafeField(cafe, ROW) | 0 };
+  lon(cafe) {
+    return this.#cafeField(cafe, LON);
+  }
+
+  column(cafe) {
+    return this.#cafeField(cafe, COLUMN) | 0;
+  }
+
+  row(cafe) {
+    return this.#cafeField(cafe, ROW) | 0;
+  }
+
+  isInside(cafe, box) {
+    return box.contains(this.lat(cafe), this.lon(cafe));
   }
 
   chordFrom(cafe, { x, y, z }) {

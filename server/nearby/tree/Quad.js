@@ -1,6 +1,6 @@
 import { Block } from './Block.js';
 import { atLevel, LAST_LEVEL } from './grid.js';
-import { chordLength, unitVector } from './sphere.js';
+import { chordLength, toVector } from './sphere.js';
 
 const LEAF_SIZE = 32;
 
@@ -16,7 +16,7 @@ export class Quad {
   /** Sums that pins have asked for, by filter. */
   tallies = null;
 
-  // The extent of the cafés inside, in degrees and on the unit sphere. It never shrinks, which is harmless.
+  // The extent of the cafés inside, in degrees and as vectors. It never shrinks, which is harmless.
   west = Infinity;
   south = Infinity;
   east = -Infinity;
@@ -39,7 +39,7 @@ export class Quad {
     this.row = row;
   }
 
-  add(cafe, vector = unitVector(cafe)) {
+  add(cafe, vector = toVector(cafe)) {
     this.#extendTo(cafe, vector);
     if (this.children) {
       this.#childFor(cafe).add(cafe, vector);
@@ -78,7 +78,7 @@ export class Quad {
     this.tallies = null;
   }
 
-  /** No café inside is nearer than this to the unit vector. */
+  /** No café inside is nearer than this to the vector. */
   chordFrom({ x, y, z }) {
     return chordLength(
       Math.max(this.minX - x, 0, x - this.maxX),
