@@ -41,8 +41,9 @@ export async function askProvider({ name, clientId }) {
     },
   });
 
+  // Apple asks for spaces to be percent-encoded.
+  const url = (await request.makeAuthUrlAsync({ authorizationEndpoint })).replaceAll('+', '%20');
   // `request.promptAsync` would wait for the relay's address, and not for the one that the relay leads to.
-  const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
   const visit = await openAuthSessionAsync(url, RETURN_URL);
   if (visit.type !== 'success') return null;
   const { params, error } = request.parseReturnUrl(visit.url);

@@ -30,6 +30,7 @@ test.each([
   const { identityToken, nonce } = await askProvider({ name, clientId: 'client' });
   const [url, returnUrl] = openAuthSessionAsync.mock.lastCall;
   expect([identityToken, new URL(url).host, returnUrl]).toEqual(['a.b.c', host, 'cafedeals://signed-in']);
+  expect(url).not.toContain('+');
   expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
     client_id: 'client',
     response_type: type,
