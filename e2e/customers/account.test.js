@@ -131,3 +131,10 @@ test('Profile leads on by role', async ({ server, openApp }) => {
   await expect(await rowsOf((await server.addCafe()).owner)).toHaveText([/Business panel.*Martı Kahve/]);
   await expect(await rowsOf(await server.addUser({ role: 'admin' }))).toHaveText([/Add your café/, /Review/]);
 });
+
+test('a guest who taps "Add your café" reaches the form after signing in', async ({ server, openApp }) => {
+  const page = await openApp('/app/profile');
+  await page.getByRole('button', { name: /Add your café/ }).click();
+  await signInByMail(page, server, 'owner@example.com');
+  await expect(page.getByRole('heading', { name: 'Add your café' })).toBeVisible();
+});
