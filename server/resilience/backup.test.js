@@ -5,13 +5,9 @@ import { describe, test } from 'node:test';
 import { sql } from 'kysely';
 import { ON_POSTGRES, ON_SQLITE, temporaryDatabaseFile } from '../testing/databases.js';
 import { temporaryFolder } from '../testing/folders.js';
-import { ON_POSIX, deploymentFor } from './support/deployment.js';
+import { ON_POSIX, assertOneLineFailure } from '../testing/terminal.js';
+import { deploymentFor } from './support/deployment.js';
 import { Rush, assertKept } from './support/Rush.js';
-
-function assertRefused({ status, output }, reason) {
-  assert.equal(status, 1);
-  assert.match(output, new RegExp(`^(Database: .*\\n)?error: .*${reason}.*\\n$`));
-}
 
 describe('backup', ON_SQLITE, () => {
   test('taken under load, it restores whole', async (t) => {
@@ -22,8 +18,8 @@ describe('backup', ON_SQLITE, () => {
 
     const acknowledgedBefore = [...rush.acknowledged];
     const copy = temporaryDatabaseFile();
-    const { status, output } = await deployment.run(['backup', copy]);
-    assert.equal(status, 0, output);
+    const { status, stderr } = await deployment.run(['backup', copy]);
+    assert.equal(status, 0, stderr);
     await rush.progress(1);
     rush.stop();
     assert.deepEqual(await running, []);
@@ -46,30 +42,33 @@ describe('backup', ON_SQLITE, () => {
     await deployment.connect();
     const earlier = temporaryDatabaseFile();
     writeFileSync(earlier, "Yesterday's");
-    assertRefused(await deployment.run(['backup', earlier]), 'exists already');
+    assertOneLineFailure(await deployment.run(['backup', earlier]), /exists already/);
     assert.equal(readFileSync(earlier, 'utf8'), "Yesterday's");
   });
 
   test('it names a missing database or folder, and creates neither', async (t) => {
     const deployment = await deploymentFor(t);
-    assertRefused(await deployment.run(['backup', temporaryDatabaseFile()]), 'no database');
+    assertOneLineFailure(await deployment.run(['backup', temporaryDatabaseFile()]), /no database/);
     assert.equal(existsSync(deployment.url), false);
 
     await deployment.connect();
     const lost = join(temporaryFolder(), 'nowhere', 'copy.sqlite');
-    assertRefused(await deployment.run(['backup', lost]), 'folder does not exist');
+    assertOneLineFailure(await deployment.run(['backup', lost]), /folder does not exist/);
   });
 
   test('one that runs out of room leaves no half copy', ON_POSIX, async (t) => {
     const deployment = await deploymentFor(t);
     await deployment.connect();
     const copy = temporaryDatabaseFile();
-    assertRefused(await deployment.run(['backup', copy], { maxFileBytes: 64 * 1024 }), 'Cannot write');
+    assertOneLineFailure(
+      await deployment.run(['backup', copy], {}, { maxFileBytes: 64 * 1024 }),
+      /Cannot write/,
+    );
     assert.deepEqual(readdirSync(dirname(copy)), []);
   });
 });
 
 test('backup points to pg_dump for PostgreSQL', ON_POSTGRES, async (t) => {
   const { run } = await deploymentFor(t);
-  assertRefused(await run(['backup', temporaryDatabaseFile()]), 'pg_dump');
+  assertOneLineFailure(await run(['backup', temporaryDatabaseFile()]), /pg_dump/);
 });

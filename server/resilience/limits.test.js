@@ -8,6 +8,7 @@ import { test } from 'node:test';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { temporaryFolder } from '../testing/folders.js';
 import { mailServerFor } from '../testing/mailServer.js';
+import { assertOneLineFailure } from '../testing/terminal.js';
 import { tallyAtOnce } from '../testing/twinServers.js';
 import { deploymentFor } from './support/deployment.js';
 import { times } from './support/Rush.js';
@@ -226,10 +227,7 @@ test(
       ['import-map', deeplyNested, /FeatureCollection/],
     ];
     for (const [command, file, reason] of cases) {
-      const { status, output } = await run([command, file]);
-      assert.equal(status, 1, output);
-      assert.match(output, /^Database: .*\nerror: .*\n$/);
-      assert.match(output, reason);
+      assertOneLineFailure(await run([command, file]), reason);
     }
   },
 );

@@ -56,12 +56,13 @@ test('what `serve` prints holds no token, code, e-mail address or position, even
   for (const route of Object.keys(ROUTE_TABLE)) await callRightfully(route, scene);
   await server.stop('SIGTERM');
 
-  assert.match(server.output, /did not take a sign-in mail/);
-  assert.match(server.output, /"route":"POST \/applications"/);
+  const printed = server.stdout + server.stderr;
+  assert.match(printed, /did not take a sign-in mail/);
+  assert.match(printed, /"route":"POST \/applications"/);
   assert.deepEqual(
-    secrets.filter((secret) => server.output.includes(secret)),
+    secrets.filter((secret) => printed.includes(secret)),
     [],
   );
   // Six digits may be a process's id or part of a time.
-  assert.doesNotMatch(server.output, new RegExp(`(?<!"pid":|\\d)${code}(?!\\d)`));
+  assert.doesNotMatch(printed, new RegExp(`(?<!"pid":|\\d)${code}(?!\\d)`));
 });

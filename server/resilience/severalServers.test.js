@@ -29,7 +29,9 @@ describe('two processes on one PostgreSQL', ON_POSTGRES, () => {
     seeds = await deployment.connect();
     servers = await times(2, () => deployment.serve());
   });
-  after(() => Promise.all(cleanUps.map((cleanUp) => cleanUp())));
+  after(async () => {
+    for (const cleanUp of cleanUps) await cleanUp();
+  });
 
   const either = (index) => servers[index % 2];
   const claim = (server, offer, user) => server.call('POST', `/offers/${offer.id}/claim`, { as: user });

@@ -4,9 +4,10 @@ import { Agent, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { ON_POSIX } from '../testing/terminal.js';
 import { serverFor } from '../testing/testServer.js';
 import { eventually } from '../testing/waiting.js';
-import { ON_POSIX, deploymentFor } from './support/deployment.js';
+import { deploymentFor } from './support/deployment.js';
 import { Rush, assertKept } from './support/Rush.js';
 import { listenAs } from './support/sockets.js';
 
@@ -69,7 +70,7 @@ test('SIGTERM finishes a request in flight, and waits for no idle connection', O
 
   assert.equal((await json(response)).code.status, 'redeemed');
   await eventually(() => server.child.exitCode !== null);
-  assert.equal(server.child.exitCode, 0, server.output);
+  assert.equal(server.child.exitCode, 0, server.stderr);
 });
 
 test('SIGTERM under load fails no request that it has begun', ON_POSIX, async (t) => {
@@ -80,7 +81,7 @@ test('SIGTERM under load fails no request that it has begun', ON_POSIX, async (t
   const running = rush.run(server);
   await rush.progress(50);
 
-  assert.equal(await server.stop('SIGTERM'), 0, server.output);
+  assert.equal(await server.stop('SIGTERM'), 0, server.stderr);
   assert.deepEqual(await running, []);
   const codes = await seeds.db.read.selectFrom('codes').select(['id', 'status']).execute();
   assert.deepEqual(new Map(codes.map(({ id, status }) => [id, status])), new Map(rush.acknowledged));

@@ -3,8 +3,9 @@ import { renameSync } from 'node:fs';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { ON_POSTGRES, ON_SQLITE } from '../testing/databases.js';
+import { ON_POSIX } from '../testing/terminal.js';
 import { serverFor } from '../testing/testServer.js';
-import { ON_POSIX, UNLIMITED_RATE, deploymentFor } from './support/deployment.js';
+import { UNLIMITED_RATE, deploymentFor } from './support/deployment.js';
 import { Rush, assertKept } from './support/Rush.js';
 
 const ON_POSIX_SQLITE = { skip: ON_POSIX.skip || ON_SQLITE.skip };
