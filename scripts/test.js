@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import os from 'node:os';
 import { join } from 'node:path';
 import { ensureInstalled } from './support/install.js';
 import { ROOT, announce, runNode, runNpm, runTool } from './support/run.js';
@@ -20,7 +21,8 @@ function runNodeTests(folders, options) {
       .filter((file) => file.endsWith('.test.js'))
       .map((file) => join(folder, file)),
   );
-  return runNode(['--test', '--test-reporter=spec', ...files], options);
+  const onEveryCore = `--test-concurrency=${os.availableParallelism()}`;
+  return runNode(['--test', '--test-reporter=spec', onEveryCore, ...files], options);
 }
 
 const steps = {
