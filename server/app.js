@@ -3,7 +3,7 @@ import autoload from '@fastify/autoload';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { guardRoutes } from './http/access.js';
-import { drainOnClose } from './http/drain.js';
+import { drainOnClose, rememberClientAddresses } from './http/connections.js';
 import { createHttpServer } from './http/server.js';
 import { webApp } from './http/webApp.js';
 import { ChangeFeed } from './live/ChangeFeed.js';
@@ -34,6 +34,7 @@ async function features(app) {
 /** Builds the server without listening. `services` (the mailer, `isDemo`, …) join the context. */
 export async function buildApp({ db, config, clock = systemClock, logStream, webRoot, ...services }) {
   const app = await createHttpServer(config, { logStream });
+  rememberClientAddresses(app);
   drainOnClose(app);
   const feed = new ChangeFeed(db);
   const timekeeper = new Timekeeper({ db, clock, feed, log: app.log });

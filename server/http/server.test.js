@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { test } from 'node:test';
 import { temporaryFolder } from '../testing/folders.js';
 import { serverFor } from '../testing/testServer.js';
+import { eventually } from '../testing/waiting.js';
 
 const MAP = '/offers?bbox=0,0,1,1';
 const TWO_A_MINUTE = { RATE_LIMIT_PER_MINUTE: '2' };
@@ -84,4 +88,23 @@ test('behind a trusted proxy each client has its own rate, and cannot choose its
   const server = await serverFor(t, { env: { ...TWO_A_MINUTE, TRUST_PROXY: '127.0.0.0/8' } });
   const requests = ['192.0.2.1', '192.0.2.1', '192.0.2.9, 192.0.2.1', '192.0.2.2'].map(forwardedFor);
   assert.deepEqual(await statusesOf(server, requests), [200, 200, 429, 200]);
+});
+
+test('a client that hangs up while its request waits is not logged as a fault', async (t) => {
+  const logStream = new PassThrough();
+  const { app, listen } = await serverFor(t, { logStream });
+  const { port } = new URL(await listen());
+  const { timekeeper } = app.context;
+  const accepted = once(app.server, 'connection');
+  const client = connect(port, '127.0.0.1');
+  const [connection] = await accepted;
+  const hungUp = once(connection, 'close');
+  t.mock.getter(timekeeper, 'isBehind', () => true);
+  t.mock.method(timekeeper, 'catchUp', () => hungUp);
+
+  const requested = once(app.server, 'request');
+  client.end('GET /about HTTP/1.1\r\nHost: localhost\r\n\r\n');
+  const [, response] = await requested;
+  await eventually(() => response.writableEnded);
+  assert.equal(logStream.read(), null);
 });

@@ -19,3 +19,13 @@ export function drainOnClose(app) {
     });
   });
 }
+
+/**
+ * Node can tell a closed connection's address only if it was asked while it was open, and a request that
+ * had to wait may outlive its connection.
+ */
+export function rememberClientAddresses(app) {
+  app.server.on('connection', (socket) => {
+    if (!socket.remoteAddress) socket.destroy();
+  });
+}
