@@ -69,9 +69,9 @@ export class Catalogue {
     }));
   }
 
-  close() {
+  async close() {
     this.#backgroundWalk = null;
-    return this.#lastStep;
+    await this.#lastStep;
   }
 
   /** Waits for the first batch only: a small catalogue is right at once, and a large one holds nobody up. */
