@@ -5,21 +5,15 @@ import { request } from 'node:http';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { cafeLine, cafesFile, fileOf, mapFile, point, street } from '../importing/testing/files.js';
 import { ON_SQLITE } from '../testing/databases.js';
+import { mailServerFor } from '../testing/mailServer.js';
+import { ON_POSIX, assertOneLineFailure, terminalFor } from '../testing/terminal.js';
 import { eventually } from '../testing/waiting.js';
-import { terminalFor } from './testing/terminal.js';
 
 const NO_DATABASE_URL = { DATABASE_URL: '' };
 const OFFERS = '/offers?bbox=-180,-90,180,90';
 const SMALL_DEMO = ['demo', '--cafes', mapFile([point({ name: 'Köz' }, [0, 0])])];
-
-function assertOneLineFailure({ status, stderr }, pattern) {
-  assert.match(stderr, /^error: [^\n]+\n$/);
-  assert.match(stderr, pattern);
-  assert.equal(status, 1);
-}
 
 /** Resolves to the port on loopback that the server has until the test ends. */
 async function portOf(t, server) {
@@ -28,24 +22,9 @@ async function portOf(t, server) {
   return server.address().port;
 }
 
-/** Resolves to the settings of a mail server, and the recipients of what it has taken. */
-async function mailServerFor(t) {
-  const recipients = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData(stream, { envelope }, done) {
-      recipients.push(envelope.rcptTo[0].address);
-      stream.resume().on('end', done);
-    },
-  });
-  const SMTP_URL = `smtp://127.0.0.1:${await portOf(t, smtp.server)}`;
-  return { recipients, mail: { SMTP_URL, MAIL_FROM: 'deals@example.com' } };
-}
-
 test('a running server shows what import and import-map load', async (t) => {
   const { run, serve } = await terminalFor(t);
-  const { get } = await serve(['serve'], (await mailServerFor(t)).mail);
+  const { get } = await serve(['serve'], (await mailServerFor(t)).settings);
   assert.deepEqual([(await get(OFFERS)).offers, (await get('/geocode?q=moda')).places], [[], []]);
 
   const cafes = await run(['import', cafesFile([cafeLine({ wifi: true })])]);
@@ -68,16 +47,19 @@ test('a running server shows what import and import-map load', async (t) => {
 
 test('serve mails sign-in codes and prints none', async (t) => {
   const { serve } = await terminalFor(t);
-  const { mail, recipients } = await mailServerFor(t);
-  const { get, post, printed } = await serve(['serve'], mail);
-  assert.equal((await post('/auth/email', { email: 'ayse@example.com' })).status, 204);
-  assert.deepEqual(recipients, ['ayse@example.com']);
-  assert.doesNotMatch(printed(), /ayse/);
-  assert.deepEqual(await get('/about'), { demo: false });
+  const mail = await mailServerFor(t);
+  const server = await serve(['serve'], mail.settings);
+  assert.equal(
+    (await server.call('POST', '/auth/email', { body: { email: 'ayse@example.com' } })).status,
+    204,
+  );
+  assert.equal(mail.codesFor('ayse@example.com').length, 1);
+  assert.doesNotMatch(server.stdout, /ayse/);
+  assert.deepEqual(await server.get('/about'), { demo: false });
 });
 
 for (const signal of ['SIGTERM', 'SIGINT']) {
-  test(`${signal} lets a request in flight finish, then ends cleanly`, async (t) => {
+  test(`${signal} lets a request in flight finish, then ends cleanly`, ON_POSIX, async (t) => {
     const { serve } = await terminalFor(t);
     const { child, ended, address, get } = await serve(SMALL_DEMO);
     await get('/geocode?q=moda');
@@ -100,15 +82,16 @@ for (const signal of ['SIGTERM', 'SIGINT']) {
 
 test('the demo prints its accounts, and a code that signs one in', async (t) => {
   const { serve } = await terminalFor(t);
-  const { get, post, printed } = await serve(['demo', '--near', '-33.92, 18.42']);
-  assert.match(printed(), /customer@example\.com\n.*owner@example\.com\n.*admin@example\.com\n/);
+  const demo = await serve(['demo', '--near', '-33.92, 18.42']);
+  const { get, call } = demo;
+  assert.match(demo.stdout, /customer@example\.com\n.*owner@example\.com\n.*admin@example\.com\n/);
   assert.deepEqual(await get('/about'), { demo: true });
   assert.deepEqual(await get('/geo/city'), { city: 'Demo', lat: -33.92, lon: 18.42 });
 
   const email = 'owner@example.com';
-  await post('/auth/email', { email });
-  const [, code] = await eventually(() => /Mail to owner@example\.com: .*?(\d{6})/.exec(printed()));
-  assert.equal((await (await post('/auth/email/verify', { email, code })).json()).user.role, 'owner');
+  await call('POST', '/auth/email', { body: { email } });
+  const [, code] = await eventually(() => /Mail to owner@example\.com: .*?(\d{6})/.exec(demo.stdout));
+  assert.equal((await call('POST', '/auth/email/verify', { body: { email, code } })).body.user.role, 'owner');
 });
 
 test("DEFAULT_CITY comes before the demo's centre", async (t) => {
@@ -122,7 +105,7 @@ test("demo and serve each refuse the other's database", async (t) => {
   await real.run(['import', cafesFile([cafeLine()])]);
   assertOneLineFailure(await real.run(SMALL_DEMO), /not a demo's/);
   await demo.serve(SMALL_DEMO);
-  assertOneLineFailure(await demo.run(['serve'], (await mailServerFor(t)).mail), /is a demo's database/);
+  assertOneLineFailure(await demo.run(['serve'], (await mailServerFor(t)).settings), /is a demo's database/);
 });
 
 test('by default the demo and the real thing have a file each under data/', ON_SQLITE, async (t) => {

@@ -17,8 +17,10 @@ export async function mailServerFor(t) {
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   t.after(() => smtp.close());
+  const url = `smtp://127.0.0.1:${smtp.server.address().port}`;
   return {
-    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    url,
+    settings: { SMTP_URL: url, MAIL_FROM: 'deals@example.com' },
     inbox,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
     codesFor: (email) =>

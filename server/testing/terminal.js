@@ -80,6 +80,7 @@ export async function terminalFor(t, { url, env } = {}) {
     return Object.assign(server, {
       address,
       call: (...request) => callOver(address, ...request),
+      get: async (path) => (await callOver(address, 'GET', path)).body,
       stop(signal) {
         server.child.kill(signal);
         return server.ended;
