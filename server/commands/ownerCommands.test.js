@@ -1,21 +1,11 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { DAY, toIso } from '../../rules/time.js';
 import { createTestDatabase, temporaryDatabaseFile } from '../testing/databases.js';
+import { terminalFor } from '../testing/terminal.js';
 import { createTestServer, testClock } from '../testing/testServer.js';
 import { eventually } from '../testing/waiting.js';
-
-const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
-
-const runOn = (DATABASE_URL, args) =>
-  new Promise((resolve) => {
-    execFile(process.execPath, [CLI, ...args], { env: { DATABASE_URL } }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, stdout, stderr }),
-    );
-  });
 
 /** A running server, and `run` for commands in another process on its database. */
 async function serverWithCommands(t) {
@@ -23,9 +13,10 @@ async function serverWithCommands(t) {
   const clock = testClock({ start: Date.now() });
   const server = await createTestServer({ env: { DATABASE_URL: database.url }, clock });
   t.after(() => server.close().then(database.drop));
+  const terminal = await terminalFor(t, { url: database.url });
   return {
     ...server,
-    run: (...args) => runOn(database.url, args),
+    run: (...args) => terminal.run(args),
     me: async (as) => (await server.call('GET', '/me', { as })).body,
   };
 }
@@ -33,7 +24,7 @@ async function serverWithCommands(t) {
 test('grant-admin raises an account at once, and creates one that is missing', async (t) => {
   const { addUser, run, me, db } = await serverWithCommands(t);
   const user = await addUser({ email: 'ipek@example.com' });
-  assert.equal((await run('grant-admin', ' İpek@Example.com')).code, 0);
+  assert.equal((await run('grant-admin', ' İpek@Example.com')).status, 0);
   assert.equal((await me(user)).user.role, 'admin');
 
   await run('grant-admin', 'new@example.com');
@@ -53,8 +44,8 @@ test('grant-plan adds to the days that are left, and refuses a mistyped address 
     [[owner.email, '--days', '1.5'], /whole number/],
     [[owner.email], /--days/],
   ]) {
-    const { code, stderr } = await run('grant-plan', ...args);
-    assert.equal(code, 1);
+    const { status, stderr } = await run('grant-plan', ...args);
+    assert.equal(status, 1);
     assert.match(stderr, message);
   }
   assert.equal((await me(owner)).subscription.expiresAt, until);
@@ -87,13 +78,14 @@ test('suspend-cafe refuses an unknown café, and will not put back one that has 
   assert.equal((await call('GET', `/cafes/${cafe.id}`)).body.cafe.status, 'suspended');
 });
 
-test('grant-plan and suspend-cafe do not create a database that is missing', async () => {
+test('grant-plan and suspend-cafe do not create a database that is missing', async (t) => {
   const file = temporaryDatabaseFile();
+  const { run } = await terminalFor(t, { url: file });
   for (const args of [
     ['grant-plan', 'a@example.com', '--days', '1'],
     ['suspend-cafe', 'a'],
   ]) {
-    assert.match((await runOn(file, args)).stderr, /There is no database at/);
+    assert.match((await run(args)).stderr, /There is no database at/);
   }
   assert.equal(existsSync(file), false);
 });
