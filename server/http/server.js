@@ -10,6 +10,8 @@ import { MINUTE, SECOND } from '../../rules/time.js';
 import { replyWithError } from './errors.js';
 
 const MAX_BODY_BYTES = 32 * 1024;
+// Up to here compressing takes under a millisecond, which is less than a stream and a thread cost.
+const MAX_INLINE_COMPRESSION_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120 * SECOND;
 
 const OWN_HOST_ONLY = {
@@ -90,7 +92,8 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
     encodings: ['br', 'gzip'],
     globalDecompression: false,
     brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 3 },
+    syncThreshold: MAX_INLINE_COMPRESSION_BYTES,
   });
   return app;
 }
