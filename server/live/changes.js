@@ -26,6 +26,11 @@ export async function recordChanges(tx, changes) {
     .execute();
 }
 
+/** The subjects of one kind of change, each once. */
+export const subjectsOf = (changes, wanted) => [
+  ...new Set(changes.filter(({ kind }) => kind === wanted).map(({ subject }) => subject)),
+];
+
 /** SQLite has one writer at a time, so ids appear in order. */
 const sqliteReader = {
   async start(read) {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, SECOND } from '../../rules/time.js';
+import { subjectsOf } from '../live/changes.js';
 import { CafeIndex } from './tree/CafeIndex.js';
 
 // Few enough that the requests which wait behind one batch do not notice.
@@ -7,10 +8,6 @@ export const BATCH_SIZE = 200;
 // A clock that is put back by less than this needs no reload.
 const KEEP_ENDED_FOR = HOUR;
 const RETRY_MS = SECOND;
-
-const subjectsOf = (changes, wanted) => [
-  ...new Set(changes.filter(({ kind }) => kind === wanted).map(({ subject }) => subject)),
-];
 
 function byCafe(offers) {
   const groups = new Map();
