@@ -1,12 +1,12 @@
+import { button, tab } from '../customers/scene.js';
 import { signedInAs } from '../customers/signIn.js';
 import { expect, test as base } from '../support/test.js';
 
-export { expect };
+export { button, expect, tab };
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 export const dialog = (page) => page.getByRole('dialog');
 export const card = (page, title) => page.getByRole('group', { name: title, exact: true });
+/** Text that is on screen, given by any part of it. */
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 export async function fillIn(page, textByLabel) {

@@ -6,7 +6,14 @@ import { taxNumberField } from './application.js';
 import { cafeSchema, hoursSchema, phoneField } from './cafe.js';
 import { emailField, lineOfText, timeField } from './fields.js';
 import { offerSchema } from './offer.js';
-import { blankOffer, nextRunOf, offerFormSchema, toOfferForm } from './offerForm.js';
+import {
+  blankOffer,
+  fromWallClock,
+  nextRunOf,
+  offerFormSchema,
+  toOfferForm,
+  toWallClock,
+} from './offerForm.js';
 import { PROBLEMS } from './problems.js';
 
 const SEEDED = { seed: 5, numRuns: 300 };
@@ -174,6 +181,14 @@ test("the editor's problems each name their field, and a hidden field has none",
   assert.deepEqual(problemsOf(schema, { ...blank, title: 'Tea', type: 'gift', dealPrice: 'junk' }), {
     giftText: PROBLEMS.required,
   });
+});
+
+test("the pickers hold Turkey's wall clock, and give nothing while half filled", () => {
+  const lateInLondon = Date.parse('2027-07-01T22:30:00Z');
+  assert.deepEqual(toWallClock(lateInLondon), { date: '2027-07-02', time: '01:30' });
+  assert.equal(fromWallClock({ date: '2027-07-02', time: '01:30' }), lateInLondon);
+  assert.equal(fromWallClock({ date: '2027-07-02', time: '' }), null);
+  assert.equal(fromWallClock({ date: '', time: '01:30' }), null);
 });
 
 test('running again keeps the hours, and takes the first later day that has not ended', () => {

@@ -16,4 +16,4 @@ export function FieldGroup({ label, role = 'group', hint, error, children }) {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({ group: { gap: space.xs } }));
+const useStyles = themedStyles(({ space }) => ({ group: { gap: space.sm } }));

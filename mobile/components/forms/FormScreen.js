@@ -16,6 +16,11 @@ export function FormScreen({ title, form, actions, children }) {
   // A save leaves the screen before it has finished submitting.
   usePreventRemove(form.isDirty && !form.isSubmitting, ({ data }) => setHeldAction(data.action));
 
+  const discard = () => {
+    setHeldAction(null);
+    navigation.dispatch(heldAction);
+  };
+
   const footer = (
     <>
       <FailureNotice error={form.hasErrors ? MARKED_FIELDS : form.failure} />
@@ -32,7 +37,7 @@ export function FormScreen({ title, form, actions, children }) {
           message={t('form.discardMessage')}
           confirmLabel={t('form.discard')}
           keepLabel={t('form.keepEditing')}
-          onConfirm={() => navigation.dispatch(heldAction)}
+          onConfirm={discard}
           onClose={() => setHeldAction(null)}
         />
       )}

@@ -14,7 +14,7 @@ export function CafeFields({ form, prefix = '', onUploading }) {
         form={form}
         name={`${prefix}phone`}
         label={t('cafeForm.phone')}
-        placeholder="0216 345 00 00"
+        placeholder={t('form.example', { text: '0216 345 00 00' })}
         inputMode="tel"
         autoComplete="tel"
       />

@@ -16,7 +16,7 @@ export function OfferFields({ form }) {
   const field = (name) => ({ form, name, label: t(`editor.${name}`) });
   return (
     <>
-      <TextField {...field('title')} placeholder={t('editor.titleExample')} />
+      <TextField {...field('title')} placeholder={t('form.example', { text: t('editor.titleExample') })} />
       <ChoiceField
         {...field('category')}
         options={CATEGORIES}
@@ -39,7 +39,12 @@ export function OfferFields({ form }) {
         />
         {!isGift && <TextField {...field('dealPrice')} inputMode="decimal" />}
       </SideBySide>
-      {isGift && <TextField {...field('giftText')} placeholder={t('editor.giftExample')} />}
+      {isGift && (
+        <TextField
+          {...field('giftText')}
+          placeholder={t('form.example', { text: t('editor.giftExample') })}
+        />
+      )}
       <SideBySide>
         <TextField {...field('totalUses')} inputMode="numeric" />
         <TextField {...field('perUserLimit')} inputMode="numeric" />

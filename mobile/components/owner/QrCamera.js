@@ -6,10 +6,12 @@ import { AppState, Linking, StyleSheet, View } from 'react-native';
 import { prepareQrReader } from '../../services/qrReader';
 import { Notice } from '../Notice';
 import { themedStyles } from '../themes/theme';
+import { showMessage } from '../Toasts';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
 function useCameraAccess() {
+  const { t } = useTranslation();
   const [permission, ask, recheck] = useCameraPermissions();
   const isUnasked = permission?.status === 'undetermined';
   useEffect(() => {
@@ -20,7 +22,13 @@ function useCameraAccess() {
     const watch = AppState.addEventListener('change', (appState) => appState === 'active' && recheck());
     return () => watch.remove();
   }, [recheck]);
-  return { permission, turnOn: () => (permission.canAskAgain ? ask() : Linking.openSettings()) };
+
+  async function turnOn() {
+    if (!permission.canAskAgain) await Linking.openSettings();
+    // A browser that has been refused neither asks again nor opens its settings.
+    else if (!(await ask()).granted) showMessage(t('scan.allowInSettings'), { icon: 'camera-off-outline' });
+  }
+  return { permission, turnOn };
 }
 
 function Viewfinder({ onQr }) {

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { dateText } from '../../config/format';
 import { selectNow } from '../../redux/slices/clock.slice';
 import { Button } from '../Button';
-import { SideBySide } from '../forms/SideBySide';
 import { Dialog } from '../modals/Dialog';
 import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
@@ -31,7 +30,7 @@ export function ReportCard({ report, onShowDays }) {
         <Text weight="bold">{report.title}</Text>
         <RunDates offer={report} />
       </View>
-      <SideBySide>
+      <Wrap style={styles.figures}>
         {Object.entries(figures).map(([name, figure]) => (
           <View key={name} accessible testID={`figure-${name}`} style={styles.figure}>
             <Text variant="heading">{figure}</Text>
@@ -40,7 +39,7 @@ export function ReportCard({ report, onShowDays }) {
             </Text>
           </View>
         ))}
-      </SideBySide>
+      </Wrap>
       <DailyChart daily={report.daily} />
       <Button kind="plain" label={t('reports.dayByDay')} onPress={() => onShowDays(report)} />
     </Card>
@@ -76,7 +75,10 @@ export function DaysDialog({ report, onClose }) {
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   card: { paddingBottom: 0 },
+  figures: { alignItems: 'stretch' },
   figure: {
+    flexGrow: 1,
+    flexBasis: '40%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,

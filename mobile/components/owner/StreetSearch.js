@@ -9,13 +9,12 @@ import { Field } from '../Field';
 import { IconRow } from '../IconRow';
 
 const SHOWN_PLACES = 5;
-const TYPING_PAUSE_MS = 250;
 
 /** Finds a street as it is typed. `onChoose` gets { label, lat, lon }. */
 export function StreetSearch({ near, onChoose }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const q = useDebounced(text.trim(), TYPING_PAUSE_MS);
+  const q = useDebounced(text.trim());
   const isSearching = Boolean(q && text);
   const { data, error } = useGeocodeQuery({ q, near }, { skip: !isSearching });
   const places = (isSearching && data?.places) || [];
@@ -29,7 +28,7 @@ export function StreetSearch({ near, onChoose }) {
     <View>
       <Field
         label={t('application.search')}
-        placeholder="Moda Caddesi"
+        placeholder={t('form.example', { text: 'Moda Caddesi' })}
         inputMode="search"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}

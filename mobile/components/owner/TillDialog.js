@@ -81,10 +81,10 @@ function Actions({ till: { step, error, value, check, redeem }, onNext }) {
 
 export function TillDialog({ till, onNext }) {
   const { t } = useTranslation();
-  const { step, code, error } = till;
+  const { step, code, error, value = code?.value } = till;
   return (
     <Dialog
-      title={code ? t('scan.codeTitle', { value: code.value }) : t('scan.code')}
+      title={value ? t('scan.codeTitle', { value }) : t('scan.code')}
       footer={<Actions till={till} onNext={onNext} />}
       // Staff must see how a redeem ended.
       onClose={step === 'redeeming' ? () => {} : onNext}

@@ -79,7 +79,8 @@ function OfferLoader({ route, navigation }) {
   const { data: offers, error, refetch } = usePanelOffersQuery();
   const [offer, original] = [id, copyOf].map((wanted) => offers?.find((other) => other.id === wanted));
   const title = t(id ? 'editor.editOffer' : 'editor.newOffer');
-  if ((id && !offer) || (copyOf && !original)) {
+  // A blank form waits too: the reply corrects the clock that its dates start from.
+  if (!offers || (id && !offer) || (copyOf && !original)) {
     return <PendingScreen title={title} error={offers ? { key: 'not_found' } : error} onRetry={refetch} />;
   }
   return <OfferForm title={title} offer={offer} original={original} navigation={navigation} />;

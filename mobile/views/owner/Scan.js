@@ -31,7 +31,7 @@ export function Scan() {
       <QrCamera onQr={till.sawQr} />
       <Field
         label={t('scan.typeCode')}
-        placeholder="K7M4QX"
+        placeholder={t('form.example', { text: 'K7M4QX' })}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

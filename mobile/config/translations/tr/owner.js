@@ -57,6 +57,7 @@ export const shortWeekdays = {
 export const form = {
   save: 'Değişiklikleri kaydet',
   saved: 'Kaydedildi',
+  example: 'ör. {{text}}',
   dateOf: '{{label}}, tarih',
   timeOf: '{{label}}, saat',
   discardTitle: 'Kaydetmeden çıkılsın mı?',
@@ -209,6 +210,7 @@ export const scan = {
   cameraOff: 'Kamera kapalı, kodu yazarak gir.',
   cameraFailed: 'Kamera açılamadı, kodu yazarak gir.',
   turnOn: 'Aç',
+  allowInSettings: 'Tarayıcının veya telefonunun ayarlarından kameraya izin ver',
   typeCode: 'Müşterinin kodu',
   check: 'Kodu kontrol et',
   code: 'Kod',
