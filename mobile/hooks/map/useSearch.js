@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { filtersChanged, selectFilters } from '../../redux/slices/nearby.slice';
@@ -26,6 +26,18 @@ export function useSearch(onPlace) {
   };
   const filterMap = () => finish(results ? draft.trim() : '');
 
+  // The search key means deals if any match, else the best place, and may have to wait to know which.
+  const [submitted, setSubmitted] = useState(null);
+  const canAnswer = submitted?.draft === draft && (!results?.isPending || results.deals.length > 0);
+  const answer = useEffectEvent(() => {
+    setSubmitted(null);
+    if (!results || results.deals.length > 0) filterMap();
+    else if (results.places.length > 0) choosePlace(results.places[0]);
+  });
+  useEffect(() => {
+    if (canAnswer) answer();
+  }, [canAnswer]);
+
   return {
     isOpen: draft !== null,
     text: draft ?? q,
@@ -39,10 +51,6 @@ export function useSearch(onPlace) {
       dispatch(filtersChanged({ q: '' }));
       setDraft((current) => current && '');
     },
-    /** The keyboard's search key. Before the answers are in, it cannot tell a street from a deal, and waits. */
-    submit() {
-      if (!results || results.deals.length > 0) filterMap();
-      else if (!results.isPending && results.places.length > 0) choosePlace(results.places[0]);
-    },
+    submit: () => setSubmitted({ draft }),
   };
 }
