@@ -2,8 +2,6 @@ import { MODA } from '../../server/testing/seeds.js';
 import { addDeals, button, dragMap, expectRows, fromModa, row, shown, walkTo } from '../support/mapPage.js';
 import { expect, test } from '../support/test.js';
 
-// The states that only a phone has are tested in mobile/components/map/controls/LocationBanner.test.js.
-
 const ASKING = 'Turn on location to see walk times from where you are.';
 const city = fromModa(5000);
 

@@ -144,10 +144,11 @@ test('the sheet drags up, mounts few of its 100 rows, and is as it was after an 
   await expect(button(page, 'Show more of the map')).toBeVisible();
   await page.mouse.move(200, 500);
   const topRowsBefore = await rowTitles(page);
-  await page.mouse.wheel(0, 3000);
-  await expect
-    .poll(async () => (await rowTitles(page)).some((title) => topRowsBefore.includes(title)))
-    .toBe(false);
+  // A wheel does nothing while the swipe is still gliding.
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    expect((await rowTitles(page)).filter((title) => topRowsBefore.includes(title))).toEqual([]);
+  }).toPass({ intervals: [500], timeout: 20_000 });
   expect(await rows(page).count()).toBeLessThanOrEqual(25);
 
   await page.waitForTimeout(500);

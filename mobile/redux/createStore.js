@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
 import { api } from './api/api';
 import { customerReducers } from './customerReducers';
 import { clockReducer } from './slices/clock.slice';
@@ -25,7 +25,7 @@ export function createStore() {
       ...customerReducers,
     },
     middleware: (defaults) =>
-      defaults({ serializableCheck: { ignoredActions: [PERSIST, REGISTER, REHYDRATE] } })
+      defaults({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REGISTER, REHYDRATE] } })
         .prepend(listeners.middleware)
         .concat(api.middleware),
   });

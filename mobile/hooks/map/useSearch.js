@@ -35,7 +35,9 @@ export function useSearch(onPlace) {
     else if (results.places.length > 0) choosePlace(results.places[0]);
   });
   useEffect(() => {
-    if (canAnswer) answer();
+    if (!canAnswer) return undefined;
+    const timer = setTimeout(() => answer());
+    return () => clearTimeout(timer);
   }, [canAnswer]);
 
   return {

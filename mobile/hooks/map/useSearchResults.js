@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { beginsWords, searchWords } from '../../../rules/search.js';
 import { entriesOf, nearestMatching } from '../../components/map/entries';
@@ -17,7 +16,7 @@ const OFFERS_ASKED = 40;
 export function useSearchResults(text) {
   const context = useMatchContext();
   const saved = useSelector(selectSavedReply);
-  const [near] = useState(context.origin);
+  const near = context.origin;
   const typedWords = searchWords(text);
   const q = useDebounced(text.trim());
   const isAsking = searchWords(q).length > 0;

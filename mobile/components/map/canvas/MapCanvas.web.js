@@ -57,7 +57,13 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
 
   useEffect(() => {
     const padding = { top: frame.top, bottom: frame.bottom, left: 0, right: 0 };
-    map?.resize().jumpTo({ ...toMaplibreCamera(wantedCamera.current), padding });
+    if (!map) return undefined;
+    // Under another screen the map has no size, and must be fitted when it shows again.
+    const observer = new ResizeObserver(([{ contentRect }]) => {
+      if (contentRect.width > 0) map.resize().jumpTo({ ...toMaplibreCamera(wantedCamera.current), padding });
+    });
+    observer.observe(map.getContainer());
+    return () => observer.disconnect();
   }, [map, frame]);
 
   const startMove = useEffectEvent(({ originalEvent }) => {

@@ -19,3 +19,9 @@
 .maplibregl-boxzoom {
   display: none;
 }
+
+/* The navigator takes a covered screen out of the layout, which would reset the map's sheet and its scroll. */
+[aria-hidden='true']:has(.maplibregl-map) {
+  display: flex !important;
+  visibility: hidden;
+}

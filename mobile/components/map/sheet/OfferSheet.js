@@ -2,6 +2,8 @@ import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-she
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useSelector } from 'react-redux';
 import { selectView } from '../../../redux/slices/nearby.slice';
 import { themedStyles } from '../../themes/theme';
@@ -27,6 +29,13 @@ export function OfferSheet({ frame, scene, moves }) {
   const snapPoints = useMemo(() => [frame.bottom, raisedHeight], [frame.bottom, raisedHeight]);
   const scroller = useBottomSheetScrollableCreator();
 
+  // The sheet's `onChange` stays silent for a drag that ends right at the top.
+  const position = useSharedValue(0);
+  useAnimatedReaction(
+    () => position.get() > 0.5,
+    (isUp, wasUp) => isUp !== wasUp && scheduleOnRN(setIsRaised, isUp),
+  );
+
   // Whoever moves the map wants to see it.
   useEffect(() => {
     sheet.current.collapse();
@@ -48,7 +57,7 @@ export function OfferSheet({ frame, scene, moves }) {
   );
 
   // The rows scroll only once the sheet is up, and a wheel or the Tab key cannot drag it there.
-  const raise = () => sheet.current.expand();
+  const raise = () => isRaised || sheet.current.expand();
   const withoutFinger = Platform.OS === 'web' && {
     onWheel: raise,
     onKeyUp: ({ key }) => key === 'Tab' && raise(),
@@ -65,7 +74,7 @@ export function OfferSheet({ frame, scene, moves }) {
       accessibilityLabel={null}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onChange={(index) => setIsRaised(index === 1)}
+      animatedIndex={position}
     >
       <OfferList
         scene={scene}
