@@ -135,7 +135,8 @@ export function MapDashedLine({ places, color }) {
   const { map, styleCount } = use(MapContext);
   const id = useId();
   useEffect(() => {
-    if (styleCount === 0) return undefined;
+    // MapLibre throws while a style is loading. The next `styleCount` brings this round again.
+    if (!map.getLayer('ground')) return undefined;
     const data = { type: 'LineString', coordinates: places.map(({ lat, lon }) => [lon, lat]) };
     const paint = { 'line-color': color, 'line-width': 1, 'line-dasharray': [4, 3] };
     map.addLayer({ id, type: 'line', source: { type: 'geojson', data }, paint });
