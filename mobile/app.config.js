@@ -1,6 +1,11 @@
+const { parseArgs } = require('node:util');
+const { version } = require('./package.json');
+
 const APP_ID = 'app.cafedeals.mobile';
+const NAMES = { en: 'Cafe Deals', tr: 'Kafe Fırsatları' };
 const ICON = './assets/icon.png';
 const ORANGE = '#FF9900';
+const NIGHT = '#121212';
 
 const REASONS = {
   en: {
@@ -16,31 +21,80 @@ const REASONS = {
 };
 const cameraPermission = REASONS.en.NSCameraUsageDescription;
 
+// Expo's template and the libraries bring these. Android's photo picker needs no access to storage.
+const UNUSED_ON_ANDROID = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
+
+/** The platform whose native project Expo's command is about to write: ios, android, all, or null. */
+function platformInBuild() {
+  const options = { platform: { type: 'string', short: 'p' } };
+  const { positionals, values } = parseArgs({ options, strict: false });
+  const command = positionals[0] ?? '';
+  if (command === 'prebuild') return values.platform ?? 'all';
+  return command.startsWith('run:') ? command.slice('run:'.length) : null;
+}
+
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
-const buildsAndroid =
-  process.argv.includes('run:android') ||
-  (process.argv.includes('prebuild') && !process.argv.includes('ios'));
-if (buildsAndroid && !mapsKey)
+const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+// Checked here and not in a plugin, which would stop with half a project written.
+const platform = platformInBuild();
+if (platform && platform !== 'ios' && !mapsKey)
   throw new Error('Set GOOGLE_MAPS_API_KEY: without it, the map crashes on Android.');
+if (platform && !/^https?:\/\/\w/.test(serverUrl))
+  throw new Error("Set EXPO_PUBLIC_API_URL to the server's address, such as https://deals.example.com.");
+
+// The phones hand only https links to an app.
+const linkHost = serverUrl.startsWith('https://') ? new URL(serverUrl).hostname : undefined;
+const sharedLinks = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: ['/deal/', '/cafe/'].map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+};
+
+const localeOf = (language) => ({
+  ios: { ...REASONS[language], CFBundleDisplayName: NAMES[language] },
+  android: { app_name: NAMES[language] },
+});
 
 module.exports = {
-  name: 'Cafe Deals',
+  name: NAMES.en,
   slug: 'cafe-deals',
-  version: '1.0.0',
+  version,
   scheme: 'cafedeals',
   icon: ICON,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  locales: {
-    en: { ios: REASONS.en },
-    tr: { ios: { ...REASONS.tr, CFBundleDisplayName: 'Kafe Fırsatları' } },
+  locales: { en: localeOf('en'), tr: localeOf('tr') },
+  ios: { bundleIdentifier: APP_ID, associatedDomains: linkHost && [`applinks:${linkHost}`] },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/themed-icon.png',
+      backgroundColor: ORANGE,
+    },
+    blockedPermissions: UNUSED_ON_ANDROID.map((name) => `android.permission.${name}`),
+    intentFilters: linkHost && [sharedLinks],
   },
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID, adaptiveIcon: { foregroundImage: ICON, backgroundColor: ORANGE } },
   web: { bundler: 'metro', output: 'single', favicon: ICON },
   // Each `false` keeps out a permission that the plugin would add by default.
   plugins: [
-    ['expo-splash-screen', { image: ICON, imageWidth: 200, backgroundColor: ORANGE }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 180,
+        backgroundColor: ORANGE,
+        dark: { image: './assets/splash-dark.png', backgroundColor: NIGHT },
+      },
+    ],
     [
       'expo-location',
       {
@@ -62,7 +116,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     'expo-background-task',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ORANGE }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],
