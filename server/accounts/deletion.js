@@ -30,7 +30,7 @@ async function abandonCafe(tx, ownerId) {
 /** Sessions, favourites, identities, applications and the plan go with the user's row. */
 export function deleteAccount({ db }, userId) {
   return db.write(async (tx) => {
-    const { email } = await lockUser(db, tx, userId);
+    const { email } = await lockUser(tx, userId);
     await abandonCafe(tx, userId);
     await cancelOpenCodes(tx, { userId });
     await clearFromCodes(tx, 'userId', userId, { value: null });

@@ -10,7 +10,7 @@ export async function describeAccount(context, user) {
 /** Resolves to the changed user. A field that is left out keeps its value. */
 export function changeSettings({ db }, user, { notifyEnabled, pushToken }) {
   return db.write(async (tx) => {
-    const stored = await lockUser(db, tx, user.id);
+    const stored = await lockUser(tx, user.id);
     const settings = {
       notifyEnabled: Number(notifyEnabled ?? stored.notifyEnabled),
       pushToken: pushToken === undefined ? stored.pushToken : pushToken,

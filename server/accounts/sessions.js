@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY } from '../../rules/time.js';
+import { precompiled } from '../db/precompiled.js';
 import { recordChange } from '../live/changes.js';
 
 export const SESSION_IDLE_LIMIT = 90 * DAY;
@@ -16,19 +17,22 @@ export async function startSession(tx, userId, now) {
   return token;
 }
 
-/** The token's user as they are now, with their `cafeId` if they own one; else null. */
-export async function findSessionUser({ db, clock }, token) {
-  const now = clock.now();
-  const tokenHash = hashSecret(token);
-  const user = await db.read
+const selectSessionUser = precompiled((read, { tokenHash, usedSince }) =>
+  read
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('cafes', 'cafes.ownerId', 'users.id')
     .selectAll('users')
     .select(['cafes.id as cafeId', 'sessions.lastUsedAt'])
     .where('tokenHash', '=', tokenHash)
-    .where('lastUsedAt', '>', now - SESSION_IDLE_LIMIT)
-    .executeTakeFirst();
+    .where('lastUsedAt', '>', usedSince),
+);
+
+/** The token's user as they are now, with their `cafeId` if they own one; else null. */
+export async function findSessionUser({ db, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashSecret(token);
+  const [user] = await selectSessionUser(db.read, { tokenHash, usedSince: now - SESSION_IDLE_LIMIT });
   // Once a day is enough, and keeps a write off every call.
   if (user && now - user.lastUsedAt > DAY) {
     await db.write((tx) =>

@@ -8,7 +8,7 @@ import { newApplicationRow } from './rows.js';
 export function submitApplication({ db, clock }, userId, form) {
   return db.write(async (tx) => {
     // A review holds the same row, so the two take turns.
-    await lockUser(db, tx, userId);
+    await lockUser(tx, userId);
     if (await findCafeOwnedBy(tx, userId)) throw new Refusal('already_owner');
     const latest = await findLatestApplication(tx, userId);
     if (latest?.status === 'pending') throw new Refusal('already_pending');

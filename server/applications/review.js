@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/refusals/index.js';
 import { findCafeOwnedBy } from '../cafes/queries.js';
 import { newCafeRow } from '../cafes/rows.js';
+import { locking } from '../db/engines.js';
 import { recordChange } from '../live/changes.js';
 import { toApplication } from './rows.js';
 
@@ -32,13 +33,13 @@ export async function listPending({ db }) {
 }
 
 /** Of two reviewers who decide at once, the second is refused. */
-async function decide({ db, clock }, tx, id, verdict) {
+async function decide({ clock }, tx, id, verdict) {
   const applicant = tx
     .selectFrom('users')
     .innerJoin('applications', 'applications.userId', 'users.id')
     .select('users.id')
     .where('applications.id', '=', id);
-  if (!(await db.locking(applicant, 'users').executeTakeFirst())) throw new Refusal('not_found');
+  if (!(await locking(tx, applicant, 'users').executeTakeFirst())) throw new Refusal('not_found');
   const application = await tx
     .updateTable('applications')
     .set({ ...verdict, reviewedAt: clock.now() })

@@ -7,7 +7,7 @@ import { newCafeRow, toOwnCafe } from './rows.js';
 export async function editCafe({ db }, owner, cafeId, changes) {
   if (cafeId !== owner.cafeId) throw new Refusal('forbidden');
   return db.write(async (tx) => {
-    const before = await lockCafe(db, tx, cafeId);
+    const before = await lockCafe(tx, cafeId);
     const after = newCafeRow({ ...toOwnCafe(before), ...changes }, before.ownerId, before.createdAt);
     const { phone, paymentOptions, hours, photoUrl } = after;
     if (photoUrl !== before.photoUrl) await attachPhoto(tx, owner.id, photoUrl, 'photoUrl');

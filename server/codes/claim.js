@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import { isVisible, offerStatusAt, remainingUses } from '../../rules/offers.js';
 import { Refusal } from '../../rules/refusals/index.js';
 import { lockUser } from '../accounts/users.js';
+import { locking } from '../db/engines.js';
+import { precompiled } from '../db/precompiled.js';
 import { recordChanges } from '../live/changes.js';
 import { toPublicOffer } from '../offers/rows.js';
 import { CAFE_COLUMNS } from './queries.js';
@@ -9,26 +11,45 @@ import { toPublicCode } from './replies.js';
 import { newCodeRow } from './rows.js';
 
 /** The café is held too, so that a suspension either comes first or finds the new code. */
-async function lockOffer(db, tx, offerId) {
+const selectLockedOffer = precompiled((tx, { offerId }) => {
   const query = tx
     .selectFrom('cafes')
     .innerJoin('offers', 'offers.cafeId', 'cafes.id')
     .selectAll('offers')
     .select([...CAFE_COLUMNS, 'cafes.status as cafeStatus'])
     .where('offers.id', '=', offerId);
-  const offer = await db.locking(query, ['cafes', 'offers']).executeTakeFirst();
-  if (!offer) throw new Refusal('not_found');
-  return offer;
-}
+  return locking(tx, query, ['cafes', 'offers']);
+});
 
-const findCountingCodes = (tx, userId, offerId) =>
+const selectCountingCodes = precompiled((tx, { userId, offerId }) =>
   tx
     .selectFrom('codes')
     .selectAll()
     .where('userId', '=', userId)
     .where('offerId', '=', offerId)
-    .where(sql`status in ('open', 'redeemed')`)
-    .execute();
+    .where(sql`status in ('open', 'redeemed')`),
+);
+
+const NEW_CODE_COLUMNS = Object.keys(newCodeRow({}, {}, 0));
+
+const insertUnlessValueIsTaken = precompiled((tx, code) =>
+  tx
+    .insertInto('codes')
+    .values({
+      ...Object.fromEntries(NEW_CODE_COLUMNS.map((column) => [column, code[column]])),
+      claimNumber: sql`(select coalesce(max("claimNumber"), 0) + 1 from codes where "userId" = ${code.userId})`,
+    })
+    .onConflict((conflict) =>
+      conflict
+        .column('value')
+        .where(sql`status = 'open'`)
+        .doNothing(),
+    ),
+);
+
+const updateUses = precompiled((tx, { id, usesClaimed, status }) =>
+  tx.updateTable('offers').set({ usesClaimed, status }).where('id', '=', id),
+);
 
 const withCafe = (code, { cafeId, cafeName, lat, lon }) => ({ ...code, cafeId, cafeName, lat, lon });
 
@@ -42,39 +63,28 @@ function checkClaim(offer, countingCodes, now) {
 }
 
 /** Draws again for as long as the value belongs to another open code. */
-async function insertCode(tx, offer, { userId, useNumber }, now) {
-  const claimNumber = sql`(select coalesce(max("claimNumber"), 0) + 1 from codes where "userId" = ${userId})`;
+async function insertCode(tx, offer, holder, now) {
   for (;;) {
-    const code = newCodeRow(offer, { userId, useNumber, claimNumber }, now);
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('codes')
-      .values(code)
-      .onConflict((conflict) =>
-        conflict
-          .column('value')
-          .where(sql`status = 'open'`)
-          .doNothing(),
-      )
-      .executeTakeFirst();
-    if (numInsertedOrUpdatedRows > 0) return code;
+    const code = newCodeRow(offer, holder, now);
+    const { numAffectedRows } = await insertUnlessValueIsTaken(tx, code);
+    if (numAffectedRows > 0) return code;
   }
 }
 
 async function takeUse(tx, offer) {
-  const taken = {
-    usesClaimed: offer.usesClaimed + 1,
-    status: remainingUses(offer) === 1 ? 'sold_out' : offer.status,
-  };
-  await tx.updateTable('offers').set(taken).where('id', '=', offer.id).execute();
-  return { ...offer, ...taken };
+  const status = remainingUses(offer) === 1 ? 'sold_out' : offer.status;
+  const claimedOffer = { ...offer, usesClaimed: offer.usesClaimed + 1, status };
+  await updateUses(tx, claimedOffer);
+  return claimedOffer;
 }
 
 /** Takes one use of the offer for the user, and resolves to { code, offer }. */
 export function claimOffer({ db, clock }, offerId, userId) {
   return db.write(async (tx) => {
-    await lockUser(db, tx, userId);
-    const offer = await lockOffer(db, tx, offerId);
-    const countingCodes = await findCountingCodes(tx, userId, offerId);
+    await lockUser(tx, userId);
+    const [offer] = await selectLockedOffer(tx, { offerId });
+    if (!offer) throw new Refusal('not_found');
+    const countingCodes = await selectCountingCodes(tx, { userId, offerId });
     const now = clock.now();
     checkClaim(offer, countingCodes, now);
 

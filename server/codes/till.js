@@ -4,6 +4,7 @@ import { Refusal } from '../../rules/refusals/index.js';
 import { MINUTE, toIso } from '../../rules/time.js';
 import { lockAllowance, writeThenRefuse } from '../accounts/allowances.js';
 import { lockUser } from '../accounts/users.js';
+import { locking } from '../db/engines.js';
 import { recordChange } from '../live/changes.js';
 import { toPublicOffer } from '../offers/rows.js';
 import { IS_OPEN, selectCodes } from './queries.js';
@@ -33,7 +34,7 @@ function checkUsable(code, now) {
 /** Resolves to { code, offer } for a usable code of the owner's café, after `act(tx, code, now)` on it. */
 function withUsableCode({ db, clock }, owner, text, act) {
   return writeThenRefuse(db, async (tx) => {
-    await lockUser(db, tx, owner.id);
+    await lockUser(tx, owner.id);
     const now = clock.now();
     const wrongGuesses = await lockAllowance(tx, WRONG_GUESSES, owner.id, now);
     if (wrongGuesses.isSpent) throw new Refusal('rate_limited');
@@ -45,7 +46,7 @@ function withUsableCode({ db, clock }, owner, text, act) {
     }
 
     const offerQuery = tx.selectFrom('offers').selectAll().where('id', '=', found.offerId);
-    const offer = await db.locking(offerQuery, 'offers').executeTakeFirstOrThrow();
+    const offer = await locking(tx, offerQuery, 'offers').executeTakeFirstOrThrow();
     // Read again: whatever closes a code holds its offer first, so this is now the last word.
     const code = await selectCodes(tx).where('codes.id', '=', found.id).executeTakeFirstOrThrow();
     checkUsable(code, now);

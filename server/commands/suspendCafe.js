@@ -8,7 +8,7 @@ import { withDatabase } from './support/withDatabase.js';
 
 async function changeSuspension(db, id, undo) {
   const { name } = await db.write(async (tx) => {
-    const cafe = await lockCafe(db, tx, id);
+    const cafe = await lockCafe(tx, id);
     if (!cafe) throw new OperatorError(`No café has the id ${id}.`);
     if (undo && cafe.ownerId == null) {
       throw new OperatorError(

@@ -1,4 +1,3 @@
-import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isLockConflict } from './faults.js';
 import { migrate } from './migrate.js';
@@ -20,32 +19,28 @@ async function retryingLockConflicts(attempt) {
   }
 }
 
-/** One interface over SQLite and PostgreSQL. Emits `commit` after each write of this process. */
-class Database extends EventEmitter {
-  #writer;
+/** One interface over SQLite and PostgreSQL. */
+class Database {
+  /** Async functions that never reject. Each write of this process waits for them after its commit. */
+  afterCommit = new Set();
+  #transact;
   #withMigrator;
   #close;
 
-  constructor({ engine, reader, writer, withMigrator, close }) {
-    super();
+  constructor({ engine, reader, transact, withMigrator, close }) {
     this.engine = engine;
     /** Kysely, for reads outside a transaction. */
     this.read = reader;
-    this.#writer = writer;
+    this.#transact = transact;
     this.#withMigrator = withMigrator;
     this.#close = close;
   }
 
-  /** Runs `work(tx)` as one transaction. It may run again after a conflict, so it must touch only `tx`. */
+  /** Runs `work(tx)`, all or nothing. It may run again after a conflict, so it must touch only `tx`. */
   async write(work) {
-    const result = await retryingLockConflicts(() => this.#writer.transaction().execute(work));
-    this.emit('commit');
+    const result = await retryingLockConflicts(() => this.#transact(work));
+    for (const followUp of this.afterCommit) await followUp();
     return result;
-  }
-
-  /** Holds the rows that `query` selects from `table` until commit. SQLite's writer is alone already. */
-  locking(query, table) {
-    return this.engine === 'postgres' ? query.forNoKeyUpdate(table) : query;
   }
 
   migrate() {

@@ -16,6 +16,7 @@ import {
 } from '../testing/databases.js';
 import { temporaryFolder } from '../testing/folders.js';
 import { openDatabase } from './database.js';
+import { locking } from './engines.js';
 import { isDatabaseUnavailable } from './faults.js';
 import { openPostgres } from './postgres.js';
 
@@ -47,6 +48,34 @@ test('a write that throws leaves nothing behind', async (t) => {
   });
   await assert.rejects(failing, /No/);
   assert.deepEqual(await factsIn(db), []);
+});
+
+test('of writes that arrive together, those that throw are undone and the rest are kept', async (t) => {
+  const { db } = await databaseFor(t);
+  const outcomes = await Promise.allSettled(
+    ['bad first', 'a', 'bad between', 'b', 'a', 'c', 'bad last'].map((name) =>
+      db.write(async (tx) => {
+        await addFact(tx, name);
+        if (name.startsWith('bad')) throw new Error('No');
+        return name;
+      }),
+    ),
+  );
+  assert.deepEqual(outcomes.flatMap(({ value }) => value ?? []).sort(), ['a', 'b', 'c']);
+  assert.deepEqual(await factsIn(db), ['a', 'b', 'c']);
+});
+
+test('no write of a group is acknowledged if its commit fails', ON_SQLITE, async (t) => {
+  const { db } = await databaseFor(t);
+  t.mock.method(performance, 'now', () => 0);
+  const failAtCommit = async (tx) => {
+    await sql`pragma defer_foreign_keys = on`.execute(tx);
+    await tx.insertInto('sessions').values({ tokenHash: '', userId: 'nobody', lastUsedAt: 0 }).execute();
+  };
+  const writes = [(tx) => addFact(tx, 'a'), failAtCommit, (tx) => addFact(tx, 'b')];
+  await Promise.all(writes.map((work) => assert.rejects(db.write(work), /FOREIGN KEY/)));
+  await db.write((tx) => addFact(tx, 'later'));
+  assert.deepEqual(await factsIn(db), ['later']);
 });
 
 test('reads go on during a write, and see none of it', async (t) => {
@@ -120,7 +149,7 @@ test('a write that loses a deadlock runs again', ON_POSTGRES, async (t) => {
     db.write(async (tx) => {
       attempts += 1;
       for (const name of names) {
-        await db.locking(tx.selectFrom('facts').selectAll().where('name', '=', name), 'facts').execute();
+        await locking(tx, tx.selectFrom('facts').selectAll().where('name', '=', name), 'facts').execute();
         locks.dispatchEvent(new Event(name));
         await bothHoldOne;
       }

@@ -42,7 +42,7 @@ export function openPostgres(url, { silenceLimitMs = SILENCE_LIMIT_MS } = {}) {
   return {
     engine: 'postgres',
     reader,
-    writer,
+    transact: (work) => writer.transaction().execute(work),
     close: () => Promise.all([reader.destroy(), writer.destroy()]),
     // A migration may be one long statement, or wait for another server's.
     withMigrator(work) {

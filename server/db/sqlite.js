@@ -2,6 +2,7 @@ import { mkdirSync, statSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { GroupCommit } from './GroupCommit.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -71,6 +72,8 @@ function connect(path, waitMs) {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+    // Savepoints and large statements keep undo logs, which would spill to a file.
+    connection.pragma('temp_store = MEMORY');
   } catch (error) {
     connection.close();
     throw error;
@@ -79,11 +82,12 @@ function connect(path, waitMs) {
 }
 
 function withKysely(connection) {
+  const database = withStatementCache(connection);
   const dialect = Object.assign(new SqliteDialect(), {
-    createDriver: () => new CarefulDriver(withStatementCache(connection), fileCheckFor(connection.name)),
+    createDriver: () => new CarefulDriver(database, fileCheckFor(connection.name)),
     createAdapter: () => new TransactionalAdapter(),
   });
-  return new Kysely({ dialect });
+  return { database, kysely: new Kysely({ dialect }) };
 }
 
 /** A file gets two connections, so that reads go on while a transaction is open. */
@@ -92,11 +96,12 @@ export function openSqlite(path) {
   const waits = path === IN_MEMORY ? [WRITER_WAIT_MS] : [WRITER_WAIT_MS, READER_WAIT_MS];
   const connections = waits.map((waitMs) => connect(path, waitMs));
   const [writer, reader = writer] = connections.map(withKysely);
+  const groups = new GroupCommit(writer.database, writer.kysely);
   return {
     engine: 'sqlite',
-    writer,
-    reader,
-    withMigrator: (work) => work(writer),
+    reader: reader.kysely,
+    transact: (work) => groups.transact(work),
+    withMigrator: (work) => work(writer.kysely),
     // Kysely's own `destroy` leaves open a connection that it never used.
     close: async () => connections.forEach((connection) => connection.close()),
   };

@@ -16,7 +16,7 @@ export async function listFavourites({ db }, userId) {
 
 export function addFavourite({ db, clock }, userId, cafeId) {
   return db.write(async (tx) => {
-    await lockUser(db, tx, userId);
+    await lockUser(tx, userId);
     const cafe = await tx.selectFrom('cafes').select('id').where('id', '=', cafeId).executeTakeFirst();
     if (!cafe) throw new Refusal('not_found');
     await tx

@@ -29,12 +29,11 @@ export class ChangeFeed {
     this.#polledAt = Date.now();
   }
 
-  /** `listener(changes)` may hear of a change again if another listener failed. */
+  /** `listener(changes)` must not write, and may hear of a change again if another listener failed. */
   subscribe(listener) {
     this.#listeners.push(listener);
   }
 
-  /** Resolves to whether anything changed. */
   async poll() {
     const startedAt = Date.now();
     const news = await this.#reader.since(this.#db.read, this.#cursor);
@@ -44,7 +43,6 @@ export class ChangeFeed {
     }
     this.#cursor = news.cursor;
     this.#polledAt = startedAt;
-    return changes.length > 0;
   }
 
   /** Deletes old rows, oldest first, in batches that hold neither the lock nor the map for long. */

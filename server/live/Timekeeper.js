@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../../rules/time.js';
+import { Rounds } from './Rounds.js';
 
 const POLL_MS = 50;
 const CHORE_MS = MINUTE;
@@ -6,15 +7,16 @@ const PATIENCE_MS = 2 * SECOND;
 
 /** Keeps this process level with the database and the clock. */
 export class Timekeeper {
+  #db;
   #clock;
-  #feed;
   #log;
   #jobs = [];
   #chores = [];
+  #reading;
+  #catchingUp = new Rounds(() => this.#runRound());
+  /** Nothing is due before this. News only brings it forward: a round alone may put it off. */
   #nextDueAt = -Infinity;
-  #hasUnreadWrite = false;
-  #running = null;
-  #queued = null;
+  #isApplying = false;
   /** When the oldest round that has not succeeded began, in real time. */
   #tryingSince = null;
   #tidying = null;
@@ -22,12 +24,11 @@ export class Timekeeper {
   #isFailing = false;
 
   constructor({ db, clock, feed, log }) {
+    this.#db = db;
     this.#clock = clock;
-    this.#feed = feed;
     this.#log = log;
-    db.on('commit', () => {
-      this.#hasUnreadWrite = true;
-    });
+    this.#reading = new Rounds(() => feed.poll());
+    feed.subscribe(() => this.#noteDueTimes());
   }
 
   /**
@@ -45,23 +46,12 @@ export class Timekeeper {
 
   /** Whether a request must wait for `catchUp` to be answered rightly. */
   get isBehind() {
-    return this.#hasUnreadWrite || this.#clock.now() >= this.#nextDueAt;
+    return this.#isApplying || this.#clock.now() >= this.#nextDueAt;
   }
 
   /** Resolves once every earlier write has been read and everything due has been applied. */
   catchUp() {
-    if (this.#running) {
-      // The round under way may have polled before the caller's write.
-      const again = () => {
-        this.#queued = null;
-        return this.catchUp();
-      };
-      return (this.#queued ??= this.#running.then(again, again));
-    }
-    this.#running = this.#runRound().finally(() => {
-      this.#running = null;
-    });
-    return this.#running;
+    return this.#catchingUp.next();
   }
 
   /**
@@ -77,36 +67,36 @@ export class Timekeeper {
     clearTimeout(timer);
   }
 
+  /** A writer waits for this before it replies, so that the next request sees the write without waiting. */
+  #readOwnWrite = () =>
+    this.#reading.next().catch(() => {
+      // The write stands, so it falls to the requests that follow to catch up.
+      this.#nextDueAt = -Infinity;
+    });
+
   async #runRound() {
     this.#tryingSince ??= performance.now();
-    await this.#readAndApply();
+    await this.#reading.next();
+    if (this.isBehind) await this.#applyDue(this.#clock.now());
     this.#tryingSince = null;
   }
 
-  async #readAndApply() {
-    await this.#readChanges();
-    const now = this.#clock.now();
-    if (now < this.#nextDueAt) return;
+  /** After a failure the process stays behind, until a later round succeeds. */
+  async #applyDue(now) {
+    this.#isApplying = true;
     for (const job of this.#jobs) {
       if (((await job.nextDueAt()) ?? Infinity) <= now) await job.apply(now);
     }
-    await this.#readChanges({ recheckJobs: true });
+    this.#nextDueAt = Infinity;
+    await this.#noteDueTimes();
+    // Another server may have done the work.
+    await this.#reading.next();
+    this.#isApplying = false;
   }
 
-  async #readChanges({ recheckJobs = false } = {}) {
-    const hadUnreadWrite = this.#hasUnreadWrite;
-    this.#hasUnreadWrite = false;
-    const previousDueAt = this.#nextDueAt;
-    // Until this round ends, a request that follows the write must still wait.
-    if (hadUnreadWrite) this.#nextDueAt = -Infinity;
-    const hasNews = await this.#feed.poll();
-    if (!hasNews && !recheckJobs) {
-      this.#nextDueAt = previousDueAt;
-      return;
-    }
-    this.#nextDueAt = -Infinity;
+  async #noteDueTimes() {
     const dueTimes = await Promise.all(this.#jobs.map((job) => job.nextDueAt()));
-    this.#nextDueAt = Math.min(...dueTimes.map((time) => time ?? Infinity));
+    this.#nextDueAt = Math.min(this.#nextDueAt, ...dueTimes.map((time) => time ?? Infinity));
   }
 
   async #tick() {
@@ -132,15 +122,17 @@ export class Timekeeper {
   }
 
   async start() {
+    this.#db.afterCommit.add(this.#readOwnWrite);
     await this.catchUp();
     this.#timers = [
-      setInterval(() => this.#running || this.#tick(), POLL_MS),
+      setInterval(() => this.#catchingUp.isRunning || this.#tick(), POLL_MS),
       setInterval(() => this.#tidy(), CHORE_MS),
     ];
   }
 
   async stop() {
     this.#timers.forEach(clearInterval);
-    await Promise.allSettled([this.#running, this.#queued, this.#tidying]);
+    this.#db.afterCommit.delete(this.#readOwnWrite);
+    await Promise.all([this.#catchingUp.settled(), this.#reading.settled(), this.#tidying]);
   }
 }

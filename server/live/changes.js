@@ -1,4 +1,6 @@
 import { sql } from 'kysely';
+import { engineOf } from '../db/engines.js';
+import { precompiled } from '../db/precompiled.js';
 
 /**
  * Tells every server, this one too, that something changed. Call it inside the write's transaction.
@@ -16,20 +18,28 @@ export function recordChange(tx, kind, subject = null) {
   return recordChanges(tx, [{ kind, subject }]);
 }
 
-export async function recordChanges(tx, changes) {
-  if (changes.length === 0) return;
-  // Real time, not the rules' clock: it only decides when the row is pruned.
-  const writtenAt = Date.now();
-  await tx
+// The rows travel as one JSON list, so that one statement serves any number of them.
+const insertChanges = precompiled((tx, { list, writtenAt }) => {
+  const items = engineOf(tx) === 'postgres' ? sql`json_array_elements(${list})` : sql`json_each(${list})`;
+  return tx
     .insertInto('changes')
-    .values(changes.map((change) => ({ ...change, writtenAt })))
-    .execute();
+    .columns(['kind', 'subject', 'writtenAt'])
+    .expression(sql`select value ->> 'kind', value ->> 'subject', ${writtenAt} from ${items}`);
+});
+
+export async function recordChanges(tx, changes) {
+  // Real time, not the rules' clock: it only decides when the row is pruned.
+  if (changes.length > 0) await insertChanges(tx, { list: JSON.stringify(changes), writtenAt: Date.now() });
 }
 
 /** The subjects of one kind of change, each once. */
 export const subjectsOf = (changes, wanted) => [
   ...new Set(changes.filter(({ kind }) => kind === wanted).map(({ subject }) => subject)),
 ];
+
+const selectChangesAfter = precompiled((read, { id }) =>
+  read.selectFrom('changes').select(['id', 'kind', 'subject']).where('id', '>', id).orderBy('id'),
+);
 
 /** SQLite has one writer at a time, so ids appear in order. */
 const sqliteReader = {
@@ -41,8 +51,7 @@ const sqliteReader = {
     return last;
   },
   async since(read, cursor) {
-    const { rows } =
-      await sql`select id, kind, subject from changes where id > ${cursor} order by id`.execute(read);
+    const rows = await selectChangesAfter(read, { id: cursor });
     return { changes: rows, cursor: rows.at(-1)?.id ?? cursor };
   },
 };

@@ -1,5 +1,5 @@
 /**
- * Holds each request until this process has read its own writes and applied whatever is due.
+ * Holds each request until this process has applied whatever is due.
  * A route with `config.answersFromMemory` goes ahead if the database does not let that happen.
  */
 export function holdRequestsWhileBehind(app, timekeeper) {

@@ -1,17 +1,26 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { lockCafe } from '../cafes/queries.js';
+import { locking } from '../db/engines.js';
+import { precompiled } from '../db/precompiled.js';
 import { announceOffer } from './announce.js';
 
-// Plain SQL, because it is asked after every change. A lapse that is due may not have paused its offers yet.
-const firstUnannounced = (startsAfter, now) => sql`
-  select id, "cafeId", "startsAt" from offers
-  where "announcedAt" is null and status = 'live' and "startsAt" > ${startsAfter}
-    and "endsAt" > ${now} and "usesClaimed" < "totalUses"
-    and (
-      select "expiresAt" from cafes join subscriptions on "userId" = "ownerId"
-      where cafes.id = offers."cafeId" and cafes.status = 'active'
-    ) > ${now}
-  order by "startsAt" limit 1`;
+// A lapse that is due may not have paused its offers yet.
+const selectFirstUnannounced = precompiled((read, { startsAfter, now }) =>
+  read
+    .selectFrom('offers')
+    .select(['id', 'cafeId', 'startsAt'])
+    .where(
+      sql`"announcedAt" is null and status = 'live' and "startsAt" > ${startsAfter}
+      and "endsAt" > ${now} and "usesClaimed" < "totalUses"
+      and (
+        select "expiresAt" from cafes join subscriptions on "userId" = "ownerId"
+        where cafes.id = offers."cafeId" and cafes.status = 'active'
+      ) > ${now}`,
+    )
+    .orderBy('startsAt')
+    .limit(1),
+);
 
 const EVER = Number.MIN_SAFE_INTEGER;
 
@@ -54,8 +63,8 @@ export class ScheduledStarts {
   }
 
   async #findFirst(startsAfter, now) {
-    const { rows } = await firstUnannounced(startsAfter, now).execute(this.#context.db.read);
-    return rows[0];
+    const [first] = await selectFirstUnannounced(this.#context.db.read, { startsAfter, now });
+    return first;
   }
 
   async #announceDue(now) {
@@ -64,9 +73,9 @@ export class ScheduledStarts {
       const due = await this.#findFirst(EVER, now);
       if (!due || due.startsAt > now) return;
       await db.write(async (tx) => {
-        await db.locking(tx.selectFrom('cafes').select('id').where('id', '=', due.cafeId), 'cafes').execute();
+        await lockCafe(tx, due.cafeId);
         const offer = tx.selectFrom('offers').selectAll().where('id', '=', due.id);
-        await announceOffer(tx, await db.locking(offer, 'offers').executeTakeFirstOrThrow(), now);
+        await announceOffer(tx, await locking(tx, offer, 'offers').executeTakeFirstOrThrow(), now);
       });
       await yieldToRequests();
     }

@@ -2,19 +2,11 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isVisible } from '../../rules/offers.js';
 import { DAY } from '../../rules/time.js';
+import { lockCafe } from '../cafes/queries.js';
 import { recordChange } from '../live/changes.js';
 
 const MAX_PUSHES_A_DAY = 3;
 const FOLLOWERS_PER_BATCH = 1000;
-
-/** A write that changes nothing holds the café until commit, so two of its offers never count pushes at once. */
-const lockCafe = (tx, cafeId) =>
-  tx
-    .updateTable('cafes')
-    .set({ status: sql.ref('status') })
-    .where('id', '=', cafeId)
-    .returning('status')
-    .executeTakeFirstOrThrow();
 
 /** Records the pushes of one batch of followers, and resolves to the last one's id: null if none was left. */
 async function pushToFollowersAfter(tx, offer, afterUserId, now) {
@@ -42,6 +34,7 @@ async function pushToFollowersAfter(tx, offer, afterUserId, now) {
 
 /** If the offer has just become visible for the first time, records a push for each follower who is due one. */
 export async function announceOffer(tx, offer, now) {
+  // The café is held until commit, so two of its offers never count pushes at once.
   if (offer.announcedAt != null || !isVisible(offer, await lockCafe(tx, offer.cafeId), now)) return;
   const isFirst = await tx
     .updateTable('offers')

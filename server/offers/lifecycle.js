@@ -4,6 +4,7 @@ import { Refusal } from '../../rules/refusals/index.js';
 import { changedOfferSchema } from '../../rules/schemas/offer.js';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { lockCafe } from '../cafes/queries.js';
+import { locking } from '../db/engines.js';
 import { invalidFrom } from '../http/errors.js';
 import { recordChange } from '../live/changes.js';
 import { announceOffer } from '../notifications/announce.js';
@@ -25,11 +26,11 @@ function refuseIfDraft(offer) {
 }
 
 /** Claims lock the same row, so the counters that this reads hold until commit. */
-async function lockOwnOffer(db, tx, owner, offerId) {
+async function lockOwnOffer(tx, owner, offerId) {
   // Announcing takes the café, which comes first in the lock order.
-  const cafe = await lockCafe(db, tx, owner.cafeId);
+  const cafe = await lockCafe(tx, owner.cafeId);
   const query = tx.selectFrom('offers').selectAll().where('id', '=', offerId).where('cafeId', '=', cafe.id);
-  const offer = await db.locking(query, 'offers').executeTakeFirst();
+  const offer = await locking(tx, query, 'offers').executeTakeFirst();
   if (!offer) throw new Refusal('not_found');
   return { cafe, offer };
 }
@@ -45,7 +46,7 @@ async function save(tx, offer, now) {
 /** Saves what `change(offer, now)` makes of the owner's offer. */
 function changeOffer({ db, clock }, owner, offerId, change) {
   return db.write(async (tx) => {
-    const { offer } = await lockOwnOffer(db, tx, owner, offerId);
+    const { offer } = await lockOwnOffer(tx, owner, offerId);
     const now = clock.now();
     return save(tx, change(offer, now), now);
   });
@@ -62,22 +63,30 @@ async function countUnfinished(tx, cafeId, now) {
   return count;
 }
 
-export function createDraft({ db, clock }, owner, fields) {
+/** `draftId`, if the client made one, lets it repeat a save whose reply was lost. */
+export function createDraft({ db, clock }, owner, { draftId, ...fields }) {
   return db.write(async (tx) => {
-    await lockCafe(db, tx, owner.cafeId);
+    await lockCafe(tx, owner.cafeId);
     const now = clock.now();
+    const offer = newOfferRow({ ...fields, id: draftId }, owner.cafeId, now);
+    const ownDraft = tx.deleteFrom('offers').where('id', '=', offer.id).where('cafeId', '=', owner.cafeId);
+    await ownDraft.where('status', '=', 'draft').execute();
     if ((await countUnfinished(tx, owner.cafeId, now)) >= MAX_UNFINISHED_OFFERS) {
       throw new Refusal('too_many_offers');
     }
-    const offer = newOfferRow(fields, owner.cafeId, now);
-    await tx.insertInto('offers').values(offer).execute();
+    const insert = tx
+      .insertInto('offers')
+      .values(offer)
+      .onConflict((conflict) => conflict.column('id').doNothing());
+    const isStored = await insert.returning('id').executeTakeFirst();
+    if (!isStored) throw new Refusal('invalid', { fields: { draftId: PROBLEMS.id } });
     return offer;
   });
 }
 
 export function deleteDraft({ db }, owner, offerId) {
   return db.write(async (tx) => {
-    const { offer } = await lockOwnOffer(db, tx, owner, offerId);
+    const { offer } = await lockOwnOffer(tx, owner, offerId);
     if (offer.status !== 'draft') throw new Refusal('not_draft');
     await tx.deleteFrom('offers').where('id', '=', offerId).execute();
   });
@@ -99,8 +108,8 @@ export function editOffer(context, owner, offerId, changes) {
 export function publishOffer({ db, clock }, owner, offerId) {
   return db.write(async (tx) => {
     // Holding the plan keeps a lapse from passing between this check and the write.
-    const plan = await db.locking(subscriptionOf(tx, owner.id), 'subscriptions').executeTakeFirst();
-    const { cafe, offer } = await lockOwnOffer(db, tx, owner, offerId);
+    const plan = await locking(tx, subscriptionOf(tx, owner.id), 'subscriptions').executeTakeFirst();
+    const { cafe, offer } = await lockOwnOffer(tx, owner, offerId);
     const now = clock.now();
     if (!isPlanActive(plan, now)) throw new Refusal('no_subscription');
     if (cafe.status === 'suspended') throw new Refusal('cafe_suspended');

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { DAY, HOUR, toIso } from '../../rules/time.js';
@@ -52,6 +53,26 @@ test('an offer goes from draft to live, paused, live and ended', async (t) => {
     assert.equal((await call('GET', `/offers/${offer.id}`)).body.offer.status, status);
     assert.deepEqual(await shownIds(), shown);
   }
+});
+
+test('a save that is repeated with its draftId leaves one draft, with the latest fields', async (t) => {
+  const { asOwner } = await cafeFor(t);
+  const draftId = randomUUID();
+  const save = (title) => asOwner('POST', '/offers', { ...BROWNIE, draftId, title });
+  const replies = [...(await Promise.all([save('Brownie'), save('Brownie')])), await save('Sufle')];
+  for (const { status, body } of replies) assert.deepEqual([status, body.offer.id], [201, draftId]);
+  const { offers } = (await asOwner('GET', '/panel/offers')).body;
+  assert.deepEqual(offers, [replies.at(-1).body.offer]);
+});
+
+test("a draftId cannot save over a published offer, or over another café's draft", async (t) => {
+  const { asOwner, addCafe, addOffer, cafe, db } = await cafeFor(t);
+  for (const { id } of [await addOffer(cafe), await addOffer(await addCafe(), { status: 'draft' })]) {
+    const { status, body } = await asOwner('POST', '/offers', { ...BROWNIE, draftId: id });
+    assert.deepEqual([status, body.fields], [400, { draftId: PROBLEMS.id }]);
+  }
+  const stored = await db.read.selectFrom('offers').select('title').execute();
+  assert.deepEqual(stored, [{ title: 'Latte' }, { title: 'Latte' }]);
 });
 
 test('a new offer cannot choose its own id, status or counters', async (t) => {

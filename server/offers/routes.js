@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idField } from '../../rules/schemas/fields.js';
-import { offerChangesSchema, offerSchema } from '../../rules/schemas/offer.js';
+import { offerChangesSchema, offerFields, withOfferRules } from '../../rules/schemas/offer.js';
+import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { isoTime, publicCafeSchema, publicOfferSchema } from '../../rules/schemas/replies.js';
 import { toIso } from '../../rules/time.js';
 import { codeSchema } from '../codes/replies.js';
@@ -9,6 +10,12 @@ import { describeOffer, offersOfCafe } from './queries.js';
 import { toOwnOffer } from './rows.js';
 
 const params = z.object({ id: idField });
+
+const newOfferSchema = withOfferRules(
+  offerFields.extend({
+    draftId: z.uuid(PROBLEMS.id).optional().describe('An id of your making. A repeat saves over that draft'),
+  }),
+);
 
 const ownOfferSchema = publicOfferSchema.extend({
   totalUses: z.int(),
@@ -68,7 +75,7 @@ export default async function offerRoutes(app) {
     '/offers',
     {
       config: { access: 'owner' },
-      schema: { summary: 'Save a new offer as a draft', body: offerSchema, response: { 201: offerReply } },
+      schema: { summary: 'Save a new offer as a draft', body: newOfferSchema, response: { 201: offerReply } },
     },
     async (request, reply) => {
       const offer = await createDraft(context, request.user, request.body);

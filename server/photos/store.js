@@ -25,7 +25,7 @@ export function countUpload({ db, clock }, userId) {
 export async function savePhoto({ db, clock }, userId, { thumbnail, large }) {
   const photo = { id: randomUUID(), userId, inUse: 0, createdAt: clock.now(), thumbnail, large };
   await db.write(async (tx) => {
-    await lockUser(db, tx, userId);
+    await lockUser(tx, userId);
     await tx.insertInto('photos').values(photo).execute();
   });
   return URL_PREFIX + photo.id;

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { subjectsOf } from '../live/changes.js';
 import { findPushes } from '../notifications/pushes.js';
 
 const IDS_PER_QUERY = 500;
@@ -10,10 +11,6 @@ async function inBatches(items, work) {
     await yieldToRequests();
   }
 }
-
-const subjectsOf = (changes, kind) => [
-  ...new Set(changes.filter((change) => change.kind === kind).map((change) => change.subject)),
-];
 
 /**
  * This server's sockets, a room for each user. It sends `changed` when the app should fetch the user's
@@ -42,7 +39,7 @@ export class Rooms {
     this.#enqueue(() => this.#tellOfChange([socket]));
   }
 
-  /** Returns at once, because every request waits for the feed's listeners. */
+  /** Returns at once, because every writer waits for the feed's listeners. */
   hear(changes) {
     if (this.#socketsByUser.size === 0) return;
     const mayHaveMissedSome = changes.some(({ kind }) => kind === 'everyone');

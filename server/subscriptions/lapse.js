@@ -1,4 +1,4 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { precompiled } from '../db/precompiled.js';
 import { recordChanges } from '../live/changes.js';
 
 const BATCH = 200;
@@ -32,24 +32,27 @@ export async function lapsePlans(tx, userIds, now) {
   ]);
 }
 
-/** For the timekeeper. */
-export function lapseJob(db) {
-  const soonestFirst = db.read
+const soonestFirst = (read) =>
+  read
     .selectFrom('subscriptions')
     .select(['userId', 'expiresAt'])
     .where('active', '=', 1)
     .orderBy('expiresAt');
 
-  return {
-    nextDueAt: async () => (await soonestFirst.limit(1).executeTakeFirst())?.expiresAt ?? null,
-    async apply(now) {
-      for (;;) {
-        const due = await soonestFirst.where('expiresAt', '<=', now).limit(BATCH).execute();
-        if (due.length === 0) return;
-        const userIds = due.map(({ userId }) => userId);
-        await db.write((tx) => lapsePlans(tx, userIds, now));
-        await yieldToRequests();
-      }
-    },
-  };
-}
+const selectNextLapse = precompiled((read) => soonestFirst(read).limit(1));
+
+/** The timekeeper's job of lapsing plans. */
+export const lapseJob = (db) => ({
+  async nextDueAt() {
+    const [next] = await selectNextLapse(db.read);
+    return next?.expiresAt ?? null;
+  },
+
+  async apply(now) {
+    const batch = soonestFirst(db.read).where('expiresAt', '<=', now).limit(BATCH);
+    for (let due = await batch.execute(); due.length > 0; due = await batch.execute()) {
+      const userIds = due.map(({ userId }) => userId);
+      await db.write((tx) => lapsePlans(tx, userIds, now));
+    }
+  },
+});

@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/refusals/index.js';
 import { DAY } from '../../rules/time.js';
 import { lockUser } from '../accounts/users.js';
+import { locking } from '../db/engines.js';
 import { recordChange } from '../live/changes.js';
 import { lapsePlans } from './lapse.js';
 import { newSubscriptionRow, PRODUCT_ID, subscriptionOf } from './rows.js';
@@ -21,10 +22,10 @@ export const describePlan = (context) => ({
 /** Makes the plan active until `newEnd(paidUntil)`, where `paidUntil` is its end, or now if that has passed. */
 function renewPlan(db, userId, now, newEnd) {
   return db.write(async (tx) => {
-    await lockUser(db, tx, userId);
+    await lockUser(tx, userId);
     // No server may have been running when the old plan ran out.
     await lapsePlans(tx, [userId], now);
-    const current = await db.locking(subscriptionOf(tx, userId), 'subscriptions').executeTakeFirst();
+    const current = await locking(tx, subscriptionOf(tx, userId), 'subscriptions').executeTakeFirst();
     const plan = newSubscriptionRow(userId, newEnd(Math.max(current?.expiresAt ?? now, now)));
     await tx
       .insertInto('subscriptions')
