@@ -93,7 +93,7 @@ test('a screen that throws shows a way back to the map', async ({ server, openAp
       const reply = await (await route.fetch()).json();
       await route.fulfill({ json: { ...reply, cafe: { ...reply.cafe, paymentOptions: null } } });
     });
-  const page = await openApp(`/cafe/${cafe.id}`, { prepare: breakReply });
+  const page = await openApp(`/cafe/${cafe.id}`, { prepare: breakReply, mayCrash: true });
   await expect(shown(page, 'This screen ran into a problem')).toBeVisible();
   await button(page, 'Back to the map').tap();
   await expect(row(page, 'Latte')).toBeInViewport();

@@ -124,3 +124,17 @@ test('an empty view offers the nearest matching deal, with its distance', async 
   await button(page, 'Nearest deal · 2.4 km').tap();
   await expectRows(page, ['Brownie']);
 });
+
+test('a filter that leaves only a far corner widens the map, and finds a nearer deal past its edge', async ({
+  server,
+  openApp,
+}) => {
+  await addCrowd(server, 30);
+  await addDeals(server, fromModa(230, 160), dessert('In the corner'));
+  await addDeals(server, fromModa(-220), dessert('Under the sheet'));
+  const page = await openApp();
+  await expect(chip(page, 'Dessert')).toHaveText('Dessert1');
+
+  await chip(page, 'Dessert').tap();
+  await expectRows(page, ['Under the sheet', 'In the corner']);
+});

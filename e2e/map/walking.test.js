@@ -186,3 +186,49 @@ test('the map keeps a walker in view, until they move it themselves', async ({ s
   await button(page, 'Show where I am').tap();
   await expectRows(page, ['Start']);
 });
+
+test('the map follows before the walker slips under the chips', async ({ server, openApp }) => {
+  await addDeals(server, fromModa(0, 100), { title: 'Latte' });
+  const page = await openApp();
+  await expect(pins(page)).toHaveCount(1);
+  const dot = page.getByTestId('user-dot');
+  const chips = await page.getByRole('radiogroup').boundingBox();
+
+  await walkTo(page, fromModa(400));
+  await expect(row(page, 'Latte')).toContainText('7 min');
+  await expect.poll(async () => (await centreOf(dot)).y).toBeGreaterThan(chips.y + chips.height + 100);
+});
+
+test('a walker who is reading the raised list keeps it, and the map catches up once it is lowered', async ({
+  server,
+  openApp,
+}) => {
+  await addDeals(server, fromModa(100), { title: 'Start' });
+  await addDeals(server, fromModa(3100), { title: 'Finish' });
+  const page = await openApp();
+  await expect(pins(page)).toHaveCount(1);
+  await button(page, 'Show more of the list').tap();
+  await expect(button(page, 'Show more of the map')).toBeVisible();
+  const requests = recordRequests(page, /limit=/);
+
+  await walkTo(page, fromModa(3000));
+  await expect(row(page, 'Start')).toContainText('48 min');
+  expect(requests).toEqual([]);
+
+  await button(page, 'Show more of the map').tap();
+  await expectRows(page, ['Finish']);
+});
+
+test("on a pin, the user's dot becomes a collar that leaves the pin in sight", async ({
+  server,
+  openApp,
+}) => {
+  await addDeals(server, fromModa(100), { title: 'Latte' });
+  const page = await openApp();
+  await expect(pins(page)).toHaveCount(1);
+  const dotWidth = async () => (await page.getByTestId('user-dot').boundingBox()).width;
+  expect(await dotWidth()).toBeLessThan(38);
+
+  await walkTo(page, fromModa(100));
+  await expect.poll(dotWidth).toBeGreaterThan(48);
+});

@@ -6,11 +6,15 @@ export { expect };
 
 export const toGeolocation = ({ lat, lon, accuracy = 10 }) => ({ latitude: lat, longitude: lon, accuracy });
 
-/** Collects what no test may cause: an uncaught error, or a request to any host but our own. */
-function watchForFaults(context, serverUrl, faults) {
+// React logs the error behind a crashed screen, with its stack.
+const CRASH_LOG = /^\w*Error: .*\n\s+at /;
+
+/** Collects what no test may cause: an uncaught error, a crashed screen, or a request to any host but our own. */
+function watchForFaults(context, faults, { serverUrl, mayCrash }) {
   context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
   context.on('console', (message) => {
-    if (/Content Security Policy/.test(message.text())) faults.push(message.text());
+    const text = message.text();
+    if (/Content Security Policy/.test(text) || (!mayCrash && CRASH_LOG.test(text))) faults.push(text);
   });
   context.on('request', (request) => {
     const url = request.url();
@@ -31,12 +35,13 @@ export const test = base.extend({
 
   /**
    * Opens the app on a phone of its own, and resolves to the page. `at` is where it stands, or null for
-   * location denied. `prepare(page)` runs before it loads. Other options go to the browser context.
+   * location denied. `prepare(page)` runs before it loads. `mayCrash` is for a test that breaks a screen on
+   * purpose. Other options go to the browser context.
    */
   openApp: async ({ browser, server }, use) => {
     const contexts = [];
     const faults = [];
-    await use(async (path = '/', { at = MODA, prepare, permissions = [], ...options } = {}) => {
+    await use(async (path = '/', { at = MODA, prepare, permissions = [], mayCrash, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
         geolocation: at ? toGeolocation(at) : undefined,
@@ -45,7 +50,7 @@ export const test = base.extend({
       // What is not granted here is denied.
       await context.grantPermissions(at ? ['geolocation', ...permissions] : permissions);
       contexts.push(context);
-      watchForFaults(context, server.url, faults);
+      watchForFaults(context, faults, { serverUrl: server.url, mayCrash });
       const page = await context.newPage();
       await prepare?.(page);
       await page.goto(path);

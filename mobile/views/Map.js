@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { DealsMap } from '../components/map/DealsMap';
 import { MapControls } from '../components/map/MapControls';
 import { MapLayout } from '../components/map/MapLayout';
@@ -5,6 +6,7 @@ import { useFirstView } from '../hooks/map/useFirstView';
 import { useMapCamera } from '../hooks/map/useMapCamera';
 import { useMapFrame } from '../hooks/map/useMapFrame';
 import { useMapMoves } from '../hooks/map/useMapMoves';
+import { useNearestInSight } from '../hooks/map/useNearestInSight';
 import { usePinChoice } from '../hooks/map/usePinChoice';
 import { useScene } from '../hooks/map/useScene';
 import { useSearch } from '../hooks/map/useSearch';
@@ -19,7 +21,9 @@ export function MapScreen() {
     dropPin();
     moves.toPlace(place);
   });
-  useFirstView(camera, frame);
+  const [isListRaised, setIsListRaised] = useState(false);
+  useFirstView(camera, frame, { isListRaised });
+  useNearestInSight(camera, frame, scene);
 
   return (
     <MapLayout
@@ -29,10 +33,12 @@ export function MapScreen() {
       isSearching={search.isOpen}
       chosenPin={chosenPin}
       onDropPin={dropPin}
+      onListRaised={setIsListRaised}
       controls={<MapControls scene={scene} search={search} />}
-      map={
+      renderMap={(floor) => (
         <DealsMap
           frame={frame}
+          floor={floor}
           canvasProps={camera.canvasProps}
           pins={scene.pins}
           chosenPin={chosenPin}
@@ -40,7 +46,7 @@ export function MapScreen() {
           onPress={dropPin}
           onLocate={moves.toUser}
         />
-      }
+      )}
     />
   );
 }

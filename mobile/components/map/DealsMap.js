@@ -8,31 +8,39 @@ import { Pin } from './layers/Pin';
 import { UserDot } from './layers/UserDot';
 import { WalkRings } from './layers/WalkRings';
 
-/** The map and all that is drawn on it. */
-export function DealsMap({ frame, canvasProps, pins, chosenPin, onPinPress, onPress, onLocate }) {
+/** The map and all that is drawn on it. Its button and credits stand `floor` points above its foot. */
+export function DealsMap({ frame, floor, canvasProps, pins, chosenPin, onPinPress, onPress, onLocate }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={[styles.map, { width: frame.width, height: frame.height }]}>
-      <MapCanvas label={t('map.label')} frame={frame} onPress={onPress} {...canvasProps}>
-        <WalkRings />
+      <MapCanvas label={t('map.label')} frame={frame} floor={floor} onPress={onPress} {...canvasProps}>
+        <WalkRings frame={frame} />
         {pins.map((pin) => (
           <Pin key={pin.id} pin={pin} isChosen={pin.id === chosenPin?.id} onPress={onPinPress} />
         ))}
-        <UserDot />
+        <UserDot pins={pins} />
       </MapCanvas>
-      <CentreMark frame={frame} />
+      {frame.top > 0 && <View style={[styles.haze, { height: frame.top }]} />}
+      <CentreMark frame={frame} floor={floor} />
       <RoundButton
         icon="crosshairs-gps"
         label={t('map.locate')}
         onPress={onLocate}
-        style={[styles.locate, { bottom: frame.bottom }]}
+        style={[styles.locate, { bottom: floor }]}
       />
     </View>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   map: { position: 'absolute', top: 0, right: 0 },
+  // Pins that slide under the search box and the chips would otherwise read as part of them.
+  haze: {
+    marginTop: -space.sm,
+    backgroundColor: colors.map.haze,
+    boxShadow: `0 0 ${space.md}px ${space.sm}px ${colors.map.haze}`,
+    pointerEvents: 'none',
+  },
   locate: { position: 'absolute', right: space.lg, marginBottom: space.lg },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SIDE_COLUMN_WIDTH, useIsWide } from '../../navigation/layout';
 import { useTabBarClearance } from '../../navigation/TabBar';
@@ -16,34 +17,54 @@ function Veil({ isVeiled, style, children }) {
   );
 }
 
-/** On a phone the list is a sheet over the map, and gives way to a pin's cards. A wide window has it beside the map. */
-export function MapLayout({ frame, map, controls, isSearching, chosenPin, onDropPin, ...list }) {
+/**
+ * On a phone the list is a sheet over the map, and gives way to a pin's cards. A wide window has it beside the map.
+ * `renderMap(floor)` is told how much of the map's foot is covered.
+ */
+export function MapLayout({
+  frame,
+  scene,
+  moves,
+  renderMap,
+  controls,
+  isSearching,
+  chosenPin,
+  onDropPin,
+  onListRaised,
+}) {
   const styles = useStyles();
   const { space } = useTheme();
   const isWide = useIsWide();
   const tabBarClearance = useTabBarClearance();
+  const [cardsHeight, setCardsHeight] = useState(0);
+  const hasCardsForSheet = Boolean(chosenPin) && !isWide;
   const cardsPlace = isWide
     ? { left: SIDE_COLUMN_WIDTH + space.lg, width: SIDE_COLUMN_WIDTH - 2 * space.xxl, bottom: space.xxl }
     : { left: space.lg, right: space.lg, bottom: tabBarClearance };
   return (
     <View style={styles.screen}>
       <Veil isVeiled={isSearching && !isWide} style={StyleSheet.absoluteFill}>
-        {map}
+        {renderMap(hasCardsForSheet ? tabBarClearance + cardsHeight : frame.bottom)}
       </Veil>
       <View style={[styles.column, isWide && styles.sideColumn]}>
         {controls}
         <Veil
-          isVeiled={isSearching || Boolean(chosenPin && !isWide)}
+          isVeiled={isSearching || hasCardsForSheet}
           style={isWide ? styles.fill : StyleSheet.absoluteFill}
         >
-          {isWide ? <OfferList {...list} /> : <OfferSheet frame={frame} {...list} />}
+          {isWide ? (
+            <OfferList scene={scene} moves={moves} />
+          ) : (
+            <OfferSheet frame={frame} scene={scene} moves={moves} onRaised={onListRaised} />
+          )}
         </Veil>
       </View>
       {chosenPin && !isSearching && (
         <PinCards
           key={chosenPin.id}
           pin={chosenPin}
-          rows={list.scene.rows}
+          rows={scene.rows}
+          onHeight={setCardsHeight}
           onClose={onDropPin}
           style={cardsPlace}
         />

@@ -39,7 +39,7 @@ function Heading({ pin, entries, isPending }) {
 }
 
 /** The chosen pin's offers, as cards that swipe sideways. */
-export function PinCards({ pin, rows, onClose, style }) {
+export function PinCards({ pin, rows, onClose, onHeight, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { space } = useTheme();
@@ -48,6 +48,13 @@ export function PinCards({ pin, rows, onClose, style }) {
   const [width, setWidth] = useState(0);
   const cardWidth = width - 2 * space.md - (entries.length > 1 ? PEEK : 0);
   useBackToClose(onClose);
+
+  const measure = ({ nativeEvent: { layout } }) => {
+    // Under another screen it has no size.
+    if (layout.width === 0) return;
+    setWidth(layout.width);
+    onHeight(layout.height);
+  };
 
   const renderCard = ({ item: { offer, cafe } }) => (
     <OfferRow
@@ -60,11 +67,7 @@ export function PinCards({ pin, rows, onClose, style }) {
   );
 
   return (
-    <View
-      testID="pin-cards"
-      style={[styles.panel, style]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
+    <View testID="pin-cards" style={[styles.panel, style]} onLayout={measure}>
       <View style={styles.heading}>
         <Heading pin={pin} entries={entries} isPending={isPending} />
         <OfflineTag maxScale={1} />

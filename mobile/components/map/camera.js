@@ -1,4 +1,4 @@
-import { boxCentre, wrapLongitude } from '../../../rules/geo.js';
+import { boxCentre, offsetPoint, wrapLongitude } from '../../../rules/geo.js';
 import { latToY, lonToX, worldPoints, xToLon, yToLat } from '../../../rules/mercator.js';
 
 // A camera is { lat, lon, zoom }: the place at the focus, and how close it is.
@@ -31,6 +31,20 @@ export function boxInView(camera, frame) {
   return boxAround(camera, { side: focus.x, above: focus.y, below: frame.height - frame.bottom - focus.y });
 }
 
+/** How far from the focus a whole pin still shows, clear of the controls, the sheet and the screen's edge. */
+function clearReach(frame) {
+  const focus = focusOf(frame);
+  return {
+    x: Math.max(1, focus.x - EDGE_MARGIN_POINTS),
+    y: Math.max(1, focus.y - frame.top - EDGE_MARGIN_POINTS),
+  };
+}
+
+export function isInClearSight(place, camera, frame) {
+  const [apart, reach] = [pointsApart(camera, place, camera.zoom), clearReach(frame)];
+  return apart.x <= reach.x && apart.y <= reach.y;
+}
+
 /** How far apart two places are drawn, as { x, y } points. */
 export function pointsApart(a, b, zoom) {
   const world = worldPoints(zoom);
@@ -42,16 +56,17 @@ export function pointsApart(a, b, zoom) {
 
 /** The closest zoom that, with `centre` at the focus, shows a whole pin at every place. */
 export function zoomToShow(centre, places, frame) {
-  const focus = focusOf(frame);
-  const room = {
-    x: Math.max(1, focus.x - EDGE_MARGIN_POINTS),
-    y: Math.max(1, focus.y - frame.top - EDGE_MARGIN_POINTS),
-  };
+  const reach = clearReach(frame);
   const zooms = places.map((place) => {
     const apart = pointsApart(centre, place, 0);
-    return Math.log2(Math.min(room.x / apart.x, room.y / apart.y));
+    return Math.log2(Math.min(reach.x / apart.x, reach.y / apart.y));
   });
   return clampZoom(Math.min(...zooms));
+}
+
+export function zoomToShowCircle(focus, { centre, metres }, frame) {
+  const corners = [metres, -metres].map((reach) => offsetPoint(centre, { north: reach, east: reach }));
+  return zoomToShow(focus, corners, frame);
 }
 
 /** The widest zoom at which no two of the places share a pin. Infinite for two at one spot. */

@@ -40,6 +40,7 @@ export const lightColors = {
     street: '#FFFFFF',
     mainStreet: '#FFF2CC',
     label: '#6B665E',
+    haze: 'rgba(241, 237, 230, 0.8)',
   },
 };
 
@@ -72,5 +73,6 @@ export const darkColors = {
     street: '#3A3A3A',
     mainStreet: '#4D4632',
     label: '#A3A3A3',
+    haze: 'rgba(38, 38, 38, 0.8)',
   },
 };

@@ -28,14 +28,17 @@ const tokens = {
   space: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { tag: 8, card: 12, chip: 20, panel: 24, tabBar: 35, round: 999 },
   size: { touch: 44, button: 52, picture: 72, tabBar: 64, page: 560 },
-  shadow: {
-    soft: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.16)' },
-    raised: { boxShadow: '0 4px 18px rgba(0, 0, 0, 0.2)' },
-  },
 };
 
-export const lightTheme = { ...tokens, isDark: false, colors: lightColors };
-export const darkTheme = { ...tokens, isDark: true, colors: darkColors };
+const shadows = (...edge) => ({
+  soft: { boxShadow: [...edge, '0 2px 8px rgba(0, 0, 0, 0.16)'].join(', ') },
+  raised: { boxShadow: [...edge, '0 4px 18px rgba(0, 0, 0, 0.2)'].join(', ') },
+});
+// A shadow is lost on a dark ground, so a hairline shows what floats.
+const DARK_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.12)';
+
+export const lightTheme = { ...tokens, isDark: false, colors: lightColors, shadow: shadows() };
+export const darkTheme = { ...tokens, isDark: true, colors: darkColors, shadow: shadows(DARK_EDGE) };
 
 export const useTheme = () => (useColorScheme() === 'dark' ? darkTheme : lightTheme);
 

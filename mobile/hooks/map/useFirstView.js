@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { boxContains } from '../../../rules/geo.js';
+import { isInClearSight } from '../../components/map/camera';
 import { cameraAround, cameraOnCity, WALKING_ZOOM } from '../../redux/firstCamera';
 import { selectAccess, selectOriginKind, selectPosition } from '../../redux/slices/location.slice';
 import { selectView } from '../../redux/slices/nearby.slice';
@@ -19,17 +19,20 @@ function useIsAwaitingFix() {
   return !isGraceOver && (access === 'checking' || access === 'granted');
 }
 
-function selectHasLeftView(state) {
+function selectHasLeftView(state, frame) {
   const [position, view] = [selectPosition(state), selectView(state)];
-  return Boolean(position && view) && !boxContains(view.box, position);
+  return Boolean(position && view) && !isInClearSight(position, view.camera, frame);
 }
 
-/** Puts the map on the user, or else on their city, and keeps them in view: until they move it themselves. */
-export function useFirstView(camera, frame) {
+/**
+ * Puts the map on the user, or else on their city, and keeps them in view: until they move it themselves.
+ * It stands still while they read the raised list, since a new view would lose their place in it.
+ */
+export function useFirstView(camera, frame, { isListRaised }) {
   const dispatch = useDispatch();
   const position = useSelector(selectPosition);
   const originKind = useSelector(selectOriginKind);
-  const hasLeftView = useSelector(selectHasLeftView);
+  const hasLeftView = useSelector((state) => !isListRaised && selectHasLeftView(state, frame));
   const isOffline = useSelector(selectIsOffline);
   const isAwaitingFix = useIsAwaitingFix() && !position;
   /** The kind of origin that the server last helped to frame. */

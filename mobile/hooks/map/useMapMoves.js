@@ -14,6 +14,7 @@ export function useMapMoves(camera, frame) {
   return useMemo(() => {
     const current = () => camera.current() ?? camera.initialCamera;
     return {
+      wasLastByUser: camera.isUsersChoice,
       toUser() {
         const fix = selectFix(store.getState());
         if (fix) camera.follow({ lat: fix.lat, lon: fix.lon, zoom: Math.max(current().zoom, WALKING_ZOOM) });

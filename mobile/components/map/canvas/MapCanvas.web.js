@@ -9,6 +9,7 @@ import {
   useState,
 } from 'react';
 import { createPortal } from 'react-dom';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLoadOnce } from '../../../hooks/useLoadOnce';
 import { useBasemapQuery } from '../../../redux/api/places';
@@ -25,6 +26,9 @@ const MOVE_MS = 400;
 
 const MapContext = createContext(null);
 
+/** MapLibre throws on a new layer while its style loads, and drops the style while the browser has taken WebGL away. */
+const isStyled = (map) => Boolean(map.style && map.getLayer('ground'));
+
 /** Styles the map. `styleCount` goes up with each new style, which drops the lines drawn on the last. */
 function useBasemap(map) {
   const { colors } = useTheme();
@@ -39,12 +43,23 @@ function useBasemap(map) {
   return { styleCount, attribution: basemap?.attribution };
 }
 
-export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGesture, onPress, children }) {
+export function MapCanvas({
+  ref,
+  label,
+  frame,
+  floor = frame.bottom,
+  initialCamera,
+  onSettle,
+  onGesture,
+  onPress,
+  children,
+}) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const container = useRef(null);
   const wantedCamera = useRef(initialCamera);
   const isUserMoving = useRef(false);
-  const { map, Marker } = useMaplibre(container, wantedCamera, label);
+  const { map, Marker, hasFailed } = useMaplibre(container, wantedCamera, label);
   const { styleCount, attribution } = useBasemap(map);
 
   useImperativeHandle(ref, () => ({
@@ -97,8 +112,13 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
     <View style={styles.ground}>
       <div ref={container} style={{ width: frame.width, height: frame.height, position: 'relative' }} />
       {map && <MapContext value={{ map, Marker, styleCount }}>{children}</MapContext>}
-      {attribution && (
-        <Text variant="caption" color="muted" maxScale={1} style={[styles.credit, { bottom: frame.bottom }]}>
+      {hasFailed && (
+        <Text color="muted" style={[styles.apology, { bottom: floor }]}>
+          {t('map.cannotDraw')}
+        </Text>
+      )}
+      {map && attribution && (
+        <Text variant="caption" color="muted" maxScale={1} style={[styles.credit, { bottom: floor }]}>
           {attribution}
         </Text>
       )}
@@ -135,13 +155,13 @@ export function MapDashedLine({ places, color }) {
   const { map, styleCount } = use(MapContext);
   const id = useId();
   useEffect(() => {
-    // MapLibre throws while a style is loading. The next `styleCount` brings this round again.
-    if (!map.getLayer('ground')) return undefined;
+    // The next `styleCount` brings this round again.
+    if (!isStyled(map)) return undefined;
     const data = { type: 'LineString', coordinates: places.map(({ lat, lon }) => [lon, lat]) };
     const paint = { 'line-color': color, 'line-width': 1, 'line-dasharray': [4, 3] };
     map.addLayer({ id, type: 'line', source: { type: 'geojson', data }, paint });
     return () => {
-      if (map.style && map.getLayer(id)) map.removeLayer(id).removeSource(id);
+      if (isStyled(map) && map.getLayer(id)) map.removeLayer(id).removeSource(id);
     };
   }, [map, styleCount, id, places, color]);
   return null;
@@ -154,6 +174,14 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     zIndex: 0,
     overflow: 'hidden',
     backgroundColor: colors.map.land,
+  },
+  apology: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    padding: space.xxl,
+    marginBottom: space.xxl,
+    textAlign: 'center',
   },
   credit: {
     position: 'absolute',

@@ -62,6 +62,9 @@ export function FilterDialog({ scene, onClose }) {
         options={WALK_LIMITS.map((amount) => [amount, t('units.min', { amount })])}
       />
       <FilterGroup title={t('filters.hours')} name="openNow" options={[[true, t('filters.openNow')]]} />
+      <Text variant="caption" color="muted">
+        {t('filters.unknownHours')}
+      </Text>
       <FilterGroup
         title={t('filters.payment')}
         name="payment"

@@ -8,12 +8,13 @@ import { Text } from '../../Text';
 import { themedStyles } from '../../themes/theme';
 import { focusOf } from '../camera';
 
-const CROSSHAIR_SIZE = 28;
+// Wide enough for a pin's number to show through it.
+const CROSSHAIR_SIZE = 40;
 
 const selectCity = placesApi.endpoints.city.select();
 
 /** Without a position: the crosshair that minutes count from, and the credit that the city lookup's licence asks for. */
-export function CentreMark({ frame }) {
+export function CentreMark({ frame, floor }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFromCentre = useSelector(selectOriginKind) === 'centre';
@@ -26,7 +27,7 @@ export function CentreMark({ frame }) {
         testID="crosshair"
         style={[styles.crosshair, { left: x - CROSSHAIR_SIZE / 2, top: y - CROSSHAIR_SIZE / 2 }]}
       >
-        <Icon name="crosshairs" size={CROSSHAIR_SIZE} />
+        <Icon name="crosshairs" size={CROSSHAIR_SIZE} color="userDot" />
       </View>
       {hasLookedUpCity && (
         <Text
@@ -35,7 +36,7 @@ export function CentreMark({ frame }) {
           color="muted"
           maxScale={1}
           onPress={() => Linking.openURL('https://db-ip.com')}
-          style={[styles.credit, { bottom: frame.bottom }]}
+          style={[styles.credit, { bottom: floor }]}
         >
           {t('map.cityCredit')}
         </Text>

@@ -1,19 +1,35 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFix, selectOriginKind } from '../../../redux/slices/location.slice';
+import { selectView } from '../../../redux/slices/nearby.slice';
 import { themedStyles } from '../../themes/theme';
+import { pointsApart } from '../camera';
 import { MapMarker } from '../canvas/MapCanvas';
 
-/** A rough position is a wide patch with no centre to trust. */
-export function UserDot() {
+/** Any nearer to a pin's middle, the dot would hide its number or icon. */
+const HIDING_POINTS = 18;
+
+function wouldHide(pin, fix, zoom) {
+  const { x, y } = pointsApart(pin, fix, zoom);
+  return Math.hypot(x, y) < HIDING_POINTS;
+}
+
+/** A rough position is a wide patch with no centre to trust. On a pin, the dot becomes a collar round it. */
+function selectLook(state, pins) {
+  const [fix, view] = [selectFix(state), selectView(state)];
+  if (selectOriginKind(state) === 'rough') return 'patch';
+  return fix && view && pins.some((pin) => wouldHide(pin, fix, view.camera.zoom)) ? 'collar' : 'spot';
+}
+
+export function UserDot({ pins }) {
   const styles = useStyles();
   const fix = useSelector(selectFix);
-  const isRough = useSelector(selectOriginKind) === 'rough';
+  const look = useSelector((state) => selectLook(state, pins));
   if (!fix) return null;
   return (
-    <MapMarker key={isRough} place={fix} layer={isRough ? 1 : 4}>
-      <View collapsable={false} testID="user-dot" style={[styles.halo, isRough && styles.patch]}>
-        {!isRough && <View style={styles.dot} />}
+    <MapMarker key={look} place={fix} layer={look === 'spot' ? 4 : 1}>
+      <View collapsable={false} testID="user-dot" style={[styles.halo, styles[look]]}>
+        {look === 'spot' && <View style={styles.dot} />}
       </View>
     </MapMarker>
   );
@@ -21,14 +37,15 @@ export function UserDot() {
 
 const useStyles = themedStyles(({ colors, radius }) => ({
   halo: {
-    width: 34,
-    height: 34,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
+    borderColor: colors.userDot,
     backgroundColor: colors.userHalo,
   },
-  patch: { width: 96, height: 96, borderWidth: 1, borderColor: colors.userDot },
+  spot: { width: 34, height: 34 },
+  collar: { width: 64, height: 64, borderWidth: 3 },
+  patch: { width: 96, height: 96, borderWidth: 1 },
   dot: {
     width: 18,
     height: 18,

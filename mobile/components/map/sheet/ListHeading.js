@@ -50,12 +50,14 @@ export function ListHeading({ scene }) {
   return (
     <View style={styles.heading}>
       <Wrap style={styles.line}>
-        <Text role="heading" aria-live="polite" variant="heading" maxScale={MAX_SCALE}>
-          {titleOf(scene, t)}
-        </Text>
-        {isDemo && <Tag label={t('common.demo')} maxScale={MAX_SCALE} />}
-        <OfflineTag since={scene.answeredAt} maxScale={MAX_SCALE} />
-        <Text variant="caption" color="muted" maxScale={MAX_SCALE} style={styles.order}>
+        <Wrap style={styles.title}>
+          <Text role="heading" aria-live="polite" variant="heading" maxScale={MAX_SCALE}>
+            {titleOf(scene, t)}
+          </Text>
+          {isDemo && <Tag label={t('common.demo')} maxScale={MAX_SCALE} />}
+          <OfflineTag since={scene.answeredAt} maxScale={MAX_SCALE} />
+        </Wrap>
+        <Text variant="caption" color="muted" maxScale={MAX_SCALE}>
           {t(`list.order.${originKind}`)}
         </Text>
       </Wrap>
@@ -67,6 +69,6 @@ export function ListHeading({ scene }) {
 
 const useStyles = themedStyles(({ space }) => ({
   heading: { gap: space.xs, paddingHorizontal: space.lg },
-  line: { rowGap: space.xxs },
-  order: { flexGrow: 1, textAlign: 'right' },
+  line: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1, rowGap: space.xxs },
 }));

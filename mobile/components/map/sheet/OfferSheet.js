@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -19,7 +19,7 @@ function Background({ style }) {
 }
 
 /** The list on a sheet that rests over the lower part of the map, and drags up to the chips. */
-export function OfferSheet({ frame, scene, moves }) {
+export function OfferSheet({ frame, scene, moves, onRaised }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef(null);
@@ -36,9 +36,15 @@ export function OfferSheet({ frame, scene, moves }) {
     (isUp, wasUp) => isUp !== wasUp && scheduleOnRN(setIsRaised, isUp),
   );
 
-  // Whoever moves the map wants to see it.
   useEffect(() => {
-    sheet.current.collapse();
+    onRaised(isRaised);
+    return () => onRaised(false);
+  }, [isRaised, onRaised]);
+
+  // Whoever moves the map wants to see it.
+  const revealMove = useEffectEvent(() => moves.wasLastByUser() && sheet.current.collapse());
+  useEffect(() => {
+    revealMove();
   }, [camera]);
 
   const Handle = useCallback(

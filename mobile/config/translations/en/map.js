@@ -12,6 +12,7 @@ export const map = {
   deals_other: '{{count}} deals',
   cafesHere_one: '{{count}} café here',
   cafesHere_other: '{{count}} cafés here',
+  cannotDraw: 'The map could not be drawn in this browser.',
   cityCredit: 'IP Geolocation by DB-IP',
 };
 
@@ -40,6 +41,7 @@ export const filters = {
   within: 'Within {{amount}} min',
   hours: 'Hours',
   openNow: 'Open now',
+  unknownHours: 'Leaves out cafés that have not given their hours.',
   payment: 'Pay with',
   show_one: 'Show {{amount}} deal',
   show_other: 'Show {{amount}} deals',

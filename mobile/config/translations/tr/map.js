@@ -8,6 +8,7 @@ export const map = {
   chosenPin: '{{label}}, seçili',
   deals: '{{count}} fırsat',
   cafesHere: 'Burada {{count}} kafe var',
+  cannotDraw: 'Harita bu tarayıcıda çizilemedi.',
   cityCredit: 'IP Geolocation by DB-IP',
 };
 
@@ -34,6 +35,7 @@ export const filters = {
   within: 'En fazla {{amount}} dk',
   hours: 'Çalışma saatleri',
   openNow: 'Şu an açık',
+  unknownHours: 'Saatlerini girmemiş kafeler gösterilmez.',
   payment: 'Ödeme',
   show: '{{amount}} fırsatı göster',
   clear: 'Tüm filtreleri temizle',
@@ -54,7 +56,7 @@ export const search = {
 };
 
 export const location = {
-  ask: 'Yürüme sürelerini bulunduğun yerden görmek için konumu aç.',
+  ask: 'Yürüme sürelerin için konumu aç.',
   turnOn: 'Aç',
   settings: 'Ayarlar',
   servicesOff: 'Konum servisleri kapalı. Süreleri bulunduğun yerden görmek için aç.',
