@@ -139,9 +139,11 @@ test('the rings lie where the minutes say, and hide when too small to read', asy
     const dot = await centreOf(page.getByTestId('user-dot'));
     const toPin = (await centreOf(pins(page))).x - dot.x;
     for (const ring of [0, 1, 2]) {
-      expect(Math.abs(dot.y - (await centreOf(labels.nth(ring))).y - toPin * (ring + 1))).toBeLessThan(5);
+      const label = await centreOf(labels.nth(ring));
+      expect(Math.abs(Math.hypot(label.x - dot.x, label.y - dot.y) - toPin * (ring + 1))).toBeLessThan(5);
     }
   }).toPass();
+  await expect(labels.first()).toBeInViewport();
 
   await page.locator('.maplibregl-canvas').focus();
   await expect(async () => {

@@ -26,9 +26,6 @@ const MOVE_MS = 400;
 
 const MapContext = createContext(null);
 
-/** MapLibre throws on a new layer while its style loads, and drops the style while the browser has taken WebGL away. */
-const isStyled = (map) => Boolean(map.style && map.getLayer('ground'));
-
 /** Styles the map. `styleCount` goes up with each new style, which drops the lines drawn on the last. */
 function useBasemap(map) {
   const { colors } = useTheme();
@@ -155,13 +152,13 @@ export function MapDashedLine({ places, color }) {
   const { map, styleCount } = use(MapContext);
   const id = useId();
   useEffect(() => {
-    // The next `styleCount` brings this round again.
-    if (!isStyled(map)) return undefined;
+    // MapLibre throws while a style is loading. The next `styleCount` brings this round again.
+    if (!map.getLayer('ground')) return undefined;
     const data = { type: 'LineString', coordinates: places.map(({ lat, lon }) => [lon, lat]) };
     const paint = { 'line-color': color, 'line-width': 1, 'line-dasharray': [4, 3] };
     map.addLayer({ id, type: 'line', source: { type: 'geojson', data }, paint });
     return () => {
-      if (isStyled(map) && map.getLayer(id)) map.removeLayer(id).removeSource(id);
+      if (map.getLayer(id)) map.removeLayer(id).removeSource(id);
     };
   }, [map, styleCount, id, places, color]);
   return null;
