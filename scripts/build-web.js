@@ -6,10 +6,13 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants as zlib, gzip } from 'node:zlib';
 import { MOBILE_DIR, resolveInApp, runExpo } from './expo.js';
+import { trimFonts } from './trim-fonts.js';
 
 const ROOT = fileURLToPath(new URL('../', import.meta.url));
 const WEB_DIR = join(ROOT, 'web');
 const EXPORT_DIR = join(MOBILE_DIR, 'dist-web');
+const FONTS_DIR = join(MOBILE_DIR, 'dist-fonts');
+const BUILD_FILES = ['package-lock.json', 'scripts/build-web.js', 'scripts/trim-fonts.js'];
 const STAMP = join(WEB_DIR, '.sources');
 const NOT_SOURCE = /^(node_modules|dist.*|ios|android|testing|\..*|.*\.test\.js)$/;
 const COMPRESSIBLE = /\.(m?js|css|html|ttf|wasm)$/;
@@ -29,12 +32,13 @@ function filesIn(dir, isWanted = () => true) {
     );
 }
 
+const sources = [MOBILE_DIR, join(ROOT, 'rules')]
+  .flatMap((dir) => filesIn(dir, (name) => !NOT_SOURCE.test(name)))
+  .sort();
+
 function hashOfSources() {
-  const sources = [MOBILE_DIR, join(ROOT, 'rules')].flatMap((dir) =>
-    filesIn(dir, (name) => !NOT_SOURCE.test(name)),
-  );
   const hash = createHash('sha256');
-  for (const file of [...sources.sort(), join(ROOT, 'package-lock.json'), fileURLToPath(import.meta.url)]) {
+  for (const file of [...sources, ...BUILD_FILES.map((name) => join(ROOT, name))]) {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -48,9 +52,16 @@ async function writeCompressedTwins(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+async function exportApp() {
+  const scripts = sources.filter((file) => SCRIPT.test(file)).map((file) => readFileSync(file, 'utf8'));
+  await trimFonts(scripts.join('\n'), FONTS_DIR);
+  runExpo(['export', '--platform', 'web', '--output-dir', EXPORT_DIR], { TRIMMED_FONTS_DIR: FONTS_DIR });
+  await rm(FONTS_DIR, { recursive: true });
+}
+
 async function build(sourceHash) {
   console.log('Building the web app…');
-  runExpo(['export', '--platform', 'web', '--output-dir', EXPORT_DIR]);
+  await exportApp();
   await rm(WEB_DIR, { recursive: true, force: true });
   await cp(EXPORT_DIR, WEB_DIR, { recursive: true });
   await rm(EXPORT_DIR, { recursive: true });
