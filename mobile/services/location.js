@@ -3,12 +3,13 @@ import { MINUTE } from '../../rules/time.js';
 import { isDeniedForGood, watchCoordinates } from './locationPlatform';
 
 /** An older fix may be streets away. */
-export const MAX_FIX_AGE = 2 * MINUTE;
+const MAX_FIX_AGE = 2 * MINUTE;
 
-const toFix = ({ latitude, longitude, accuracy }) => ({
-  lat: latitude,
-  lon: longitude,
-  accuracy: accuracy ?? 0,
+const toFix = ({ coords, timestamp }) => ({
+  lat: coords.latitude,
+  lon: coords.longitude,
+  accuracy: coords.accuracy ?? 0,
+  takenAt: timestamp,
 });
 
 /** Resolves to unasked, denied, blocked, servicesOff or granted. It never prompts. */
@@ -33,11 +34,11 @@ export function watchPosition(onFix) {
   // A failure here is one more way of getting no fix, which the caller times.
   const noFix = () => null;
   Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE }).then((last) => {
-    if (last && wantsLastKnown && !isStopped) onFix(toFix(last.coords));
+    if (last && wantsLastKnown && !isStopped) onFix(toFix(last));
   }, noFix);
-  const watching = watchCoordinates(({ coords }) => {
+  const watching = watchCoordinates((location) => {
     wantsLastKnown = false;
-    if (!isStopped) onFix(toFix(coords));
+    if (!isStopped) onFix(toFix(location));
   }).catch(noFix);
   return () => {
     isStopped = true;

@@ -10,7 +10,10 @@ const WATCH_OPTIONS = {
 
 export const watchCoordinates = (onChange) => Location.watchPositionAsync(WATCH_OPTIONS, onChange);
 
-/** "Ask every time" reads as denied, but can be asked again. */
+/** iOS goes back to "unasked" when "Allow once" runs out. */
+export const CAN_GRANT_LAPSE = true;
+
+/** Android's "Ask every time" reads as denied, but can be asked again. */
 export const isDeniedForGood = (permission) => !permission.canAskAgain;
 
 export function openLocationSettings(access) {

@@ -7,6 +7,9 @@ export async function watchCoordinates(onChange) {
   return { remove: () => navigator.geolocation.clearWatch(id) };
 }
 
+/** Safari can go on saying "unasked" while it sends positions. */
+export const CAN_GRANT_LAPSE = false;
+
 /** A browser never prompts again after a refusal. */
 export const isDeniedForGood = () => true;
 

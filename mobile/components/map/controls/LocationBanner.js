@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { turnOnLocation } from '../../../redux/locationAccess';
 import { selectAccess, selectOriginKind } from '../../../redux/slices/location.slice';
 import { Notice } from '../../Notice';
 import { themedStyles } from '../../themes/theme';
+
+/** On a shorter window, larger text would cover the whole map. */
+const ROOMY_FROM_HEIGHT = 700;
 
 const ASKING = { icon: 'map-marker-off', message: 'location.ask', action: 'location.turnOn' };
 
@@ -27,13 +31,20 @@ export function LocationBanner() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const banner = BANNERS[useSelector(selectLocationState)];
+  const maxScale = useWindowDimensions().height < ROOMY_FROM_HEIGHT ? 1 : 1.3;
   if (!banner) return null;
   const action = banner.action && {
     actionLabel: t(banner.action),
     onAction: () => dispatch(turnOnLocation()),
   };
   return (
-    <Notice icon={banner.icon} message={t(banner.message)} maxScale={1.3} style={styles.banner} {...action} />
+    <Notice
+      icon={banner.icon}
+      message={t(banner.message)}
+      maxScale={maxScale}
+      style={styles.banner}
+      {...action}
+    />
   );
 }
 
