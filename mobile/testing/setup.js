@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
+import { resetGps } from './locationStandIn';
+import { resetMap } from './mapsStandIn';
 
-// Stand-ins for native code that every screen needs. Each is the library's own, but for the keychain.
+// Stand-ins for native code that the screens need: the library's own, where it has one.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,6 +14,23 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-maps', () => require('./mapsStandIn'));
+jest.mock('expo-location', () => require('./locationStandIn'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  useBottomSheetScrollableCreator: () => undefined,
+}));
+// FlashList's own jestSetup also replaces the list, with an export that it no longer has.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(700),
+    measureFirstChildLayout: sized(700),
+    measureItemLayout: sized(100),
+  };
+});
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   const checked = (key) => {
@@ -26,3 +45,8 @@ jest.mock('expo-secure-store', () => {
 });
 
 configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  resetGps();
+  resetMap();
+});

@@ -1,54 +1,52 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import { boxWidthDegrees, wrapLongitude } from '../../../../rules/geo.js';
 import { useTheme } from '../../themes/theme';
-import { boxAround, focusOf, MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { APPLE_LANDMARKS, googleMapStyle } from './phoneMapStyle';
+import { readCamera, regionOf, toCoordinate } from './regions';
 
 const MOVE_MS = 400;
-const PROBE_POINTS = 100;
+/** Apple's map can report a tap on a marker as its own too, once it has waited for a second tap. */
+const ECHO_MS = 500;
+// Android measures dashes in pixels.
+const DASH = Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(4) : 4;
 
-// The phone's own café pins would be mistaken for ours.
-const WITHOUT_BUSINESSES = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }];
+/** A ref to when a marker was last pressed. */
+const MarkerPressContext = createContext(null);
 
-const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
-
-/** The region of the uncovered map, which is what the phones' maps fit once they are padded. */
-function regionOf(camera, frame) {
-  const focus = focusOf(frame);
-  const halfHeight = focus.y - frame.top;
-  const box = boxAround(camera, { side: focus.x, above: halfHeight, below: halfHeight });
-  return { ...toCoordinate(camera), latitudeDelta: box[3] - box[1], longitudeDelta: boxWidthDegrees(box) };
-}
-
-/** Asks what lies under two screen points. A reported region can be zero, negative or include the padding. */
-async function readCamera(map, frame) {
-  const focus = focusOf(frame);
-  const [centre, probe] = await Promise.all([
-    map.coordinateForPoint(focus),
-    map.coordinateForPoint({ x: focus.x + PROBE_POINTS, y: focus.y }),
-  ]);
-  const degrees = Math.abs(wrapLongitude(probe.longitude - centre.longitude));
-  const zoom = Math.log2((360 * PROBE_POINTS) / (256 * degrees));
-  return Number.isFinite(zoom) ? { lat: centre.latitude, lon: wrapLongitude(centre.longitude), zoom } : null;
-}
+const platformProps = ({ colors, isDark }) =>
+  Platform.OS === 'android'
+    ? {
+        // Android reads `userInterfaceStyle` only once, so it would miss dusk.
+        customMapStyle: googleMapStyle(colors.map),
+        minZoomLevel: MIN_ZOOM,
+        maxZoomLevel: MAX_ZOOM,
+        toolbarEnabled: false,
+        moveOnMarkerPress: false,
+        poiClickEnabled: false,
+      }
+    : { userInterfaceStyle: isDark ? 'dark' : 'light', pointsOfInterestFilter: APPLE_LANDMARKS };
 
 /**
  * A map that fills its parent, which must be `frame` in size. Its ref has `moveTo(camera, { animated })`.
  * `onGesture()` starts each move of the user's, and `onSettle(camera)` ends it. Children are markers and lines.
  */
 export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGesture, onPress, children }) {
-  const { isDark } = useTheme();
+  const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const map = useRef(null);
   const wantedCamera = useRef(initialCamera);
+  const movesBegun = useRef(0);
+  const markerPressedAt = useRef(0);
   const [isReady, setIsReady] = useState(false);
   const [initialRegion] = useState(() => regionOf(initialCamera, frame));
 
   useImperativeHandle(ref, () => ({
     moveTo(camera, { animated = true } = {}) {
       wantedCamera.current = camera;
+      movesBegun.current += 1;
       if (isReady)
         map.current.animateToRegion(regionOf(camera, frame), animated && !isMotionReduced ? MOVE_MS : 0);
     },
@@ -59,15 +57,23 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
     if (isReady) map.current.animateToRegion(regionOf(wantedCamera.current, frame), 0);
   }, [isReady, frame]);
 
+  const beginMove = (region, details) => {
+    movesBegun.current += 1;
+    if (details?.isGesture) onGesture?.();
+  };
+
   const settle = async () => {
+    const move = movesBegun.current;
     const camera = isReady && (await readCamera(map.current, frame).catch(() => null));
-    if (!camera) return;
+    // The answer takes a moment, and is stale if the map has set off again.
+    if (!camera || move !== movesBegun.current) return;
     wantedCamera.current = camera;
     onSettle?.(camera);
   };
 
-  const press = ({ nativeEvent: { action, coordinate } }) => {
-    if (action !== 'marker-press') onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+  const press = ({ nativeEvent: { coordinate } }) => {
+    if (Date.now() - markerPressedAt.current > ECHO_MS)
+      onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
   };
 
   return (
@@ -78,24 +84,19 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
       initialRegion={initialRegion}
       // Padding a map that is not ready crashes Android.
       mapPadding={isReady ? { top: frame.top, bottom: frame.bottom, left: 0, right: 0 } : undefined}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
-      customMapStyle={WITHOUT_BUSINESSES}
-      showsPointsOfInterests={false}
-      {...(Platform.OS === 'android' && { minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM })}
+      {...platformProps(theme)}
       rotateEnabled={false}
       pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
+      onRegionChangeStart={beginMove}
       onRegionChangeComplete={settle}
-      // Apple's map does not say whether a move was a gesture.
-      onTouchMove={onGesture}
+      // Apple's map does not say whether a move was a gesture. These are a drag, a double tap and a pinch.
       onPanDrag={onGesture}
       onDoublePress={onGesture}
-      onRegionChangeStart={(region, details) => details?.isGesture && onGesture?.()}
+      onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && onGesture?.()}
       onPress={press}
     >
-      {children}
+      <MarkerPressContext value={markerPressedAt}>{children}</MarkerPressContext>
     </MapView>
   );
 }
@@ -107,6 +108,11 @@ export function MapCanvas({ ref, label, frame, initialCamera, onSettle, onGestur
 export function MapMarker({ place, label, look, layer = 0, onPress, children }) {
   const { isDark } = useTheme();
   const marker = useRef(null);
+  const pressedAtRef = use(MarkerPressContext);
+  const press = () => {
+    pressedAtRef.current = Date.now();
+    onPress?.();
+  };
   const redraw = () => marker.current?.redraw();
   useEffect(() => {
     // The icon's font and the text may be laid out a frame after the marker.
@@ -123,7 +129,7 @@ export function MapMarker({ place, label, look, layer = 0, onPress, children }) 
       tracksViewChanges={false}
       stopPropagation
       onLayout={redraw}
-      onPress={onPress}
+      onPress={press}
     >
       {children}
     </Marker>
@@ -136,7 +142,9 @@ export function MapDashedLine({ places, color }) {
       coordinates={places.map(toCoordinate)}
       strokeColor={color}
       strokeWidth={1}
-      lineDashPattern={[4, 4]}
+      // With round ends, Android draws dots in place of dashes.
+      lineCap="butt"
+      lineDashPattern={[DASH, DASH]}
     />
   );
 }
