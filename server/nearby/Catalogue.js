@@ -2,6 +2,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 import { HOUR, SECOND } from '../../rules/time.js';
 import { subjectsOf } from '../live/changes.js';
 import { CafeIndex } from './tree/CafeIndex.js';
+import { Walk } from './Walk.js';
 
 // Few enough that the requests which wait behind one batch do not notice.
 export const BATCH_SIZE = 200;
@@ -39,8 +40,7 @@ export class Catalogue {
   /** Reads every café, a batch at a time. */
   async load() {
     const walk = this.#startWalk();
-    while (await this.#readNextBatch(walk)) await nextTurn();
-    this.#settle();
+    while (await this.#takeStep(walk)) await nextTurn();
   }
 
   /** Takes in rows of the change feed. */
@@ -74,7 +74,7 @@ export class Catalogue {
   /** Waits for the first batch only: a small catalogue is right at once, and a large one holds nobody up. */
   async #reloadInBackground() {
     const walk = this.#startWalk();
-    const hasMore = await this.#readNextBatch(walk);
+    const hasMore = await this.#takeStep(walk);
     this.#backgroundWalk = hasMore ? walk : null;
     if (hasMore) this.#finishUnlessReplaced(walk);
   }
@@ -82,8 +82,7 @@ export class Catalogue {
   async #finishUnlessReplaced(walk) {
     for (let hasMore = true; hasMore && walk === this.#backgroundWalk; await nextTurn()) {
       try {
-        hasMore = await this.#readNextBatch(walk);
-        this.#settle();
+        hasMore = await this.#takeStep(walk);
       } catch (error) {
         this.#log.error({ err: error }, 'Cannot read the cafés');
         await sleep(RETRY_MS, null, { ref: false });
@@ -97,18 +96,17 @@ export class Catalogue {
   }
 
   #startWalk() {
-    return { lastId: '', startVersion: this.index.version };
+    return new Walk(this.#activeCafes(), this.index);
   }
 
   /** Resolves to whether more is left. */
-  #readNextBatch(walk) {
+  #takeStep(walk) {
     return this.#inTurn(async () => {
-      const query = this.#activeCafes().where('id', '>', walk.lastId).orderBy('id').limit(BATCH_SIZE);
-      const cafes = await query.execute();
-      await this.#putCafes(cafes);
-      walk.lastId = cafes.at(-1)?.id;
-      const hasMore = cafes.length === BATCH_SIZE;
+      if (!walk.isListed) await walk.listNextPage();
+      if (!walk.isListed) return true;
+      const hasMore = await walk.readNext(BATCH_SIZE, (ids) => this.#readCafes(ids));
       if (!hasMore) this.index.removeCafesUpTo(walk.startVersion);
+      this.#settle();
       return hasMore;
     });
   }
@@ -129,7 +127,7 @@ export class Catalogue {
   }
 
   #activeCafes() {
-    return this.#db.read.selectFrom('cafes').selectAll().where('status', '=', 'active');
+    return this.#db.read.selectFrom('cafes').where('status', '=', 'active');
   }
 
   /** Returns the time up to which ended offers may be dropped. */
@@ -140,7 +138,7 @@ export class Catalogue {
   }
 
   async #readCafes(ids) {
-    const cafes = await this.#activeCafes().where('id', 'in', ids).execute();
+    const cafes = await this.#activeCafes().selectAll().where('id', 'in', ids).execute();
     await this.#putCafes(cafes);
     const active = new Set(cafes.map(({ id }) => id));
     for (const id of ids) if (!active.has(id)) this.index.removeCafe(id);

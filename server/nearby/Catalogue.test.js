@@ -5,12 +5,10 @@ import { eventually } from '../testing/waiting.js';
 import { createTestServer, NOON, serverFor } from '../testing/testServer.js';
 import { BATCH_SIZE } from './Catalogue.js';
 import { expectedOffers, readEverything } from './testing/bruteForce.js';
-import { replaceCatalogue, toQueryText } from './testing/catalogues.js';
+import { replaceCatalogue, toQueryText, totalOn } from './testing/catalogues.js';
 
 const cafesInARow = (count, fields) =>
   Array.from({ length: count }, (_, index) => ({ lat: 41, lon: 29 + index / 1000, ...fields?.(index) }));
-
-const totalOn = async ({ call }) => (await call('GET', `/pins?bbox=${WORLD_BOX}&zoom=0`)).body.total;
 
 test('the map answers during a large reload, which drops the cafés that are gone', async (t) => {
   const server = await serverFor(t);

@@ -34,26 +34,31 @@ export class Filter {
     return (
       ((this.openNow ? quad.openKinds : quad.kinds) & this.kinds) !== 0 &&
       this.box.overlaps(quad) &&
-      (!this.maxWalk || quad.chordFrom(this.origin) <= this.reach + CHORD_TOLERANCE)
+      (!this.maxWalk || quad.chordFrom(this.origin) <= this.reach + CHORD_TOLERANCE) &&
+      (this.search === null || quad.block === null || quad.block.words.hasMatch(this.search))
+    );
+  }
+
+  /** Whether the café passes all but the search, with at least one of its offers. */
+  mayPassCafe(block, cafe) {
+    return (
+      (block.kindsOf(cafe, this.openNow) & this.kinds) !== 0 &&
+      block.isInside(cafe, this.box) &&
+      (!this.maxWalk || this.#isInReach(block, cafe))
     );
   }
 
   /** Whether the café passes, with at least one of its offers. */
   passesCafe(block, cafe) {
-    return (
-      (block.kindsOf(cafe, this.openNow) & this.kinds) !== 0 &&
-      block.isInside(cafe, this.box) &&
-      (!this.maxWalk || this.#isInReach(block, cafe)) &&
-      (!this.search || this.#hasMatch(block, cafe))
-    );
+    return this.mayPassCafe(block, cafe) && (this.search === null || this.#hasMatch(block, cafe));
   }
 
-  /** For an offer of a café that passes. */
+  /** For an offer of a café that may pass. */
   passesOffer(block, offer) {
     return (
+      (this.search === null || block.words.matches(offer, this.search)) &&
       (this.categories & (1 << block.categoryIndex(offer))) !== 0 &&
-      block.isRunning(offer, this.now) &&
-      (!this.search || block.matches(offer, this.search))
+      block.isRunning(offer, this.now)
     );
   }
 

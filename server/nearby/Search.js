@@ -1,28 +1,35 @@
+const ALL_BITS = -1;
+
+let lastId = 0;
+
 /** The words of a `q`, looked up once, so that testing an offer compares no text. */
 export class Search {
-  /** For each typed word, a 1 at every word that it begins. */
-  #matches;
+  id = ++lastId;
+  /** For each typed word, ALL_BITS at every word that it begins, and 0 elsewhere. */
+  #masks;
   /** Every café that can match, or null if they are too many to list. */
   cafes = null;
 
   constructor(typedWords, vocabulary) {
-    this.#matches = typedWords.map((typed) => {
+    this.#masks = typedWords.map((typed) => {
       const ids = vocabulary.idsBeginning(typed);
       const cafes = vocabulary.fewCafesUsing(ids);
       if (cafes && (!this.cafes || cafes.length < this.cafes.length)) this.cafes = cafes;
-      const matches = new Uint8Array(vocabulary.size);
-      for (const id of ids) matches[id] = 1;
-      return matches;
+      const masks = new Int8Array(vocabulary.size);
+      for (const id of ids) masks[id] = ALL_BITS;
+      return masks;
     });
   }
 
-  /** Whether each typed word begins one of `words` from index `from` to just before `to`. */
-  isFoundIn(words, from, to) {
-    for (const matches of this.#matches) {
-      let index = from;
-      while (index < to && matches[words[index]] === 0) index += 1;
-      if (index === to) return false;
+  /** The bits of the offers in which each typed word begins a word, for one group of `OfferWords`. */
+  matchesAmong(pairs, from, to) {
+    let matches = ALL_BITS;
+    for (const masks of this.#masks) {
+      let found = 0;
+      for (let index = from; index < to; index += 2) found |= masks[pairs[index]] & pairs[index + 1];
+      matches &= found;
+      if (matches === 0) break;
     }
-    return true;
+    return matches;
   }
 }

@@ -37,7 +37,7 @@ class CellCounter {
       return;
     }
     for (let cafe = 0; cafe < block.cafeCount; cafe += 1) {
-      if (this.#filter.passesCafe(block, cafe))
+      if (this.#filter.mayPassCafe(block, cafe))
         this.#countCafe(block, cafe, tally ?? this.#cellAt(block.column(cafe), block.row(cafe)));
     }
   }
@@ -73,7 +73,7 @@ class CellCounter {
   }
 }
 
-/** The { column, row, tally } of each cell of `level` that has something for the query. */
+/** The { column, row, tally } of each cell of `level` that may have something for the query. */
 export function countCells(index, query, now, level) {
   const filter = new Filter(index, { ...query, category: undefined }, now);
   const counter = new CellCounter(filter, query, level);

@@ -3,6 +3,7 @@ import { keyWithinView } from './tree/grid.js';
 
 /** Pins are up to 44 points wide, and a badge juts out a little. */
 const PIN_GAP = 48;
+const NO_PINS = [];
 
 /** An order among cells that is fixed to the world but follows no direction. */
 function scramble({ column, row }) {
@@ -16,7 +17,7 @@ function scramble({ column, row }) {
  */
 const rankOf = (cell) => Math.clz32(cell.tally.cafeCount) * 2 ** 24 + scramble(cell);
 
-/** The pins placed so far, in square buckets at least a gap wide. */
+/** The pins placed so far, in square buckets at least two gaps wide, so that four hold all that is near a point. */
 class PinBoard {
   #buckets = new Map();
   #width;
@@ -24,7 +25,7 @@ class PinBoard {
 
   constructor(width) {
     this.#width = width;
-    this.#across = Math.floor(width / PIN_GAP);
+    this.#across = Math.floor(width / (2 * PIN_GAP));
   }
 
   add(pin) {
@@ -38,9 +39,9 @@ class PinBoard {
   nearest(point) {
     let nearest = null;
     let least = PIN_GAP ** 2;
-    for (let right = -1; right <= 1; right += 1) {
-      for (let down = -1; down <= 1; down += 1) {
-        for (const pin of this.#buckets.get(this.#keyOf(point, right, down)) ?? []) {
+    for (let right = -0.5; right <= 0.5; right += 1) {
+      for (let down = -0.5; down <= 0.5; down += 1) {
+        for (const pin of this.#buckets.get(this.#keyOf(point, right, down)) ?? NO_PINS) {
           const apart = Math.abs(pin.x - point.x);
           const squared = Math.min(apart, this.#width - apart) ** 2 + (pin.y - point.y) ** 2;
           if (squared < least) [nearest, least] = [pin, squared];
@@ -50,10 +51,11 @@ class PinBoard {
     return nearest;
   }
 
+  /** The bucket that is `right` and `down` of the point, in buckets. */
   #keyOf({ x, y }, right, down) {
     const across = this.#across;
-    const column = (Math.floor((x / this.#width) * across) + right + across) % across;
-    const row = Math.floor((y / this.#width) * across) + down;
+    const column = (Math.floor((x / this.#width) * across + right) + across) % across;
+    const row = Math.floor((y / this.#width) * across + down);
     return keyWithinView(column, row);
   }
 }

@@ -2,6 +2,7 @@ import FlatQueue from 'flatqueue';
 import { distanceMetres } from '../../rules/geo.js';
 import { compareNearest, LIST_LIMIT } from '../../rules/offers.js';
 import { Filter } from './Filter.js';
+import { JsonList } from './JsonList.js';
 import { CHORD_TOLERANCE, NO_CHORD } from './tree/sphere.js';
 
 /** Hands out the cafés that pass a filter, nearest first, opening only the quads that it must. */
@@ -58,9 +59,9 @@ class NearestCafes {
 }
 
 function takeFromOne(found, { block, cafe }, filter, limit) {
-  found.cafes.push(block.cafeJson[cafe]);
+  block.listCafe(cafe, found.cafes);
   for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
-    if (filter.passesOffer(block, offer) && found.offers.push(block.offerJson[offer]) === limit) return;
+    if (found.offers.count < limit && filter.passesOffer(block, offer)) block.listOffer(offer, found.offers);
   }
 }
 
@@ -73,9 +74,10 @@ function takeFromTied(found, tied, filter, limit) {
         entries.push({ offer: block.offers[offer], cafe: block.cafes[cafe], metres });
     }
   }
-  const taken = entries.sort(compareNearest).slice(0, limit - found.offers.length);
-  for (const { offer } of taken) found.offers.push(offer.json);
-  for (const cafe of new Set(taken.map((entry) => entry.cafe))) found.cafes.push(cafe.json);
+  const taken = entries.sort(compareNearest).slice(0, limit - found.offers.count);
+  for (const { offer } of taken) found.offers.add(offer.memory, offer.from, offer.to);
+  for (const cafe of new Set(taken.map((entry) => entry.cafe)))
+    found.cafes.add(cafe.memory, cafe.from, cafe.to);
 }
 
 /** The JSON of the nearest `offers` that pass the query, and of each of their `cafes` once. */
@@ -83,8 +85,8 @@ export function findNearest(index, query, now) {
   const { limit = LIST_LIMIT } = query;
   const filter = new Filter(index, query, now);
   const nearestCafes = new NearestCafes(filter);
-  const found = { offers: [], cafes: [] };
-  while (found.offers.length < limit) {
+  const found = { offers: new JsonList(), cafes: new JsonList() };
+  while (found.offers.count < limit) {
     const chord = nearestCafes.nextChord();
     if (chord === NO_CHORD) break;
     const first = nearestCafes.take();

@@ -5,8 +5,9 @@ import { latToY, lonToX, worldPoints, xToLon, yToLat } from '../../rules/mercato
 import { seededRandom } from '../demo/random.js';
 import { MODA } from '../testing/seeds.js';
 import { serverFor } from '../testing/testServer.js';
+import { eventually } from '../testing/waiting.js';
 import { pointsApart } from './testing/bruteForce.js';
-import { replaceCatalogue } from './testing/catalogues.js';
+import { replaceCatalogue, totalOn } from './testing/catalogues.js';
 
 /** The place that is this many screen points right of Moda and below it. */
 const onScreen = (zoom, right, down) => ({
@@ -28,6 +29,7 @@ test('a small pan leaves the clusters away from the edges as they were', async (
   const spread = () => random.between(-300, 300) + random.between(-300, 300);
   const cafes = Array.from({ length: 900 }, () => onScreen(zoom, spread(), spread()));
   await replaceCatalogue(server.db, cafes);
+  await eventually(async () => (await totalOn(server)) === cafes.length);
   const before = await pinsAround(server, zoom, 0, 0, 300);
   const inner = before.filter((pin) => pointsApart(pin, MODA, zoom) < 170);
   assert.ok(inner.filter(({ cafeCount }) => cafeCount > 1).length > 10);

@@ -32,20 +32,18 @@ export const pinsReplySchema = z.object({
   now: isoTime,
 });
 
-/**
- * A comma and a value's JSON, as UTF-8 with one byte to a character. Such strings take half the memory
- * of text with Turkish letters in it, and become a reply by copying alone.
- */
-export const toListItem = (value) => Buffer.from(`,${JSON.stringify(value)}`).toString('latin1');
+const OFFERS_START = Buffer.from('{"offers":[');
+const CAFES_START = Buffer.from('],"cafes":[');
 
-// Measured a third faster than `join`.
-const joinItems = (items) => items.reduce((list, item) => (list ? list + item : item.slice(1)), '');
-
-/** The body of /offers, from lists of `toListItem`'s strings. */
-export const offersBody = ({ offers, cafes }, now) =>
-  Buffer.from(
-    `{"offers":[${joinItems(offers)}],"cafes":[${joinItems(cafes)}],"now":"${toIso(now)}"}`,
-    'latin1',
+/** The body of /offers, from two `JsonList`s, in the buffer that `allocate(length)` gives. */
+export function offersBody({ offers, cafes }, now, allocate) {
+  const ending = `],"now":"${toIso(now)}"}`;
+  const body = allocate(
+    OFFERS_START.length + offers.byteLength + CAFES_START.length + cafes.byteLength + ending.length,
   );
+  const offersEnd = offers.copyTo(body, OFFERS_START.copy(body));
+  body.write(ending, cafes.copyTo(body, offersEnd + CAFES_START.copy(body, offersEnd)));
+  return body;
+}
 
 export const pinsBody = (pins, now) => JSON.stringify({ ...pins, now: toIso(now) });

@@ -1,3 +1,4 @@
+import { BufferPool } from './BufferPool.js';
 import { Catalogue } from './Catalogue.js';
 import { findNearest } from './nearest.js';
 import { findPins } from './pins.js';
@@ -9,6 +10,7 @@ const FROM_MEMORY = { access: 'public', answersFromMemory: true };
 export default async function nearbyRoutes(app) {
   const { clock, feed } = app.context;
   const catalogue = new Catalogue(app.context);
+  const buffers = new BufferPool();
   feed.subscribe((changes) => catalogue.apply(changes));
   await catalogue.load();
   app.addHook('preClose', () => catalogue.close());
@@ -29,7 +31,8 @@ export default async function nearbyRoutes(app) {
     },
     (request, reply) => {
       const now = clock.now();
-      reply.type(JSON_TYPE).send(offersBody(findNearest(catalogue.index, request.query, now), now));
+      const found = findNearest(catalogue.index, request.query, now);
+      reply.type(JSON_TYPE).send(offersBody(found, now, (length) => buffers.lend(length, reply.raw)));
     },
   );
 

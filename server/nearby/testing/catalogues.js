@@ -1,3 +1,4 @@
+import { WORLD_BOX } from '../../../rules/geo.js';
 import { DAY, HOUR } from '../../../rules/time.js';
 import { newCafeRow } from '../../cafes/rows.js';
 import { recordChange } from '../../live/changes.js';
@@ -42,6 +43,8 @@ export const replaceCatalogue = (db, cafes) =>
     );
     await recordChange(tx, 'catalogue');
   });
+
+export const totalOn = async ({ call }) => (await call('GET', `/pins?bbox=${WORLD_BOX}&zoom=0`)).body.total;
 
 /** A query as the routes take it, from one with `bbox` as an array and `near` as a point. */
 export function toQueryText({ near, ...rest }) {

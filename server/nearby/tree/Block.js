@@ -1,10 +1,11 @@
+import { ListItem } from './ListItem.js';
+import { OfferWords } from './OfferWords.js';
 import { chordLength, toVector } from './sphere.js';
 
-// The columns of a café's row, and of an offer's.
-const [KINDS, OPEN_KINDS, LAT, LON, X, Y, Z, COLUMN, ROW, PAYMENTS, OFFERS_FROM, OFFERS_TO] =
-  Array(12).keys();
-const CAFE_COLUMNS = 12;
-const [CATEGORY, STARTS_AT, ENDS_AT, WORDS_FROM, WORDS_TO] = Array(5).keys();
+// The columns of a café's row, and of an offer's. Both begin with where their JSON is.
+const [JSON_FROM, JSON_TO, OFFERS_FROM, OFFERS_TO, LAT, LON, X, Y, Z, COLUMN, ROW] = Array(11).keys();
+const CAFE_COLUMNS = 11;
+const [, , CATEGORY, STARTS_AT, ENDS_AT] = Array(5).keys();
 const OFFER_COLUMNS = 5;
 
 /**
@@ -17,35 +18,34 @@ export class Block {
   openKinds = 0;
   changesAt = -Infinity;
 
+  /** Two for each café: its kinds, and its kinds if it is open. A rare filter reads little else. */
+  #kinds;
   #cafeRows;
   #offerRows;
-  #words;
-  #schedules;
+  #json;
 
   constructor(cafes) {
-    const [cafeRows, offerRows, words, offers] = [[], [], [], []];
+    const offers = [].concat(...cafes.map((cafe) => cafe.offers));
+    this.cafeCount = cafes.length;
+    this.cafes = cafes;
+    this.offers = offers;
+    this.#json = ListItem.pack(offers.concat(cafes));
+    this.#kinds = Array(2 * cafes.length).fill(0);
+    const [cafeRows, offerRows, wordLists] = [[], [], []];
+    let offersTo = 0;
     for (const cafe of cafes) {
-      const { lat, lon, column, row, payments } = cafe;
+      const { from, to, lat, lon, column, row } = cafe;
       const { x, y, z } = toVector(cafe);
-      const from = offers.length;
+      cafeRows.push(from, to, offersTo, (offersTo += cafe.offers.length), lat, lon, x, y, z, column, row);
       for (const offer of cafe.offers) {
-        const wordsFrom = words.length;
-        words.push(...offer.words, ...cafe.words);
-        offerRows.push(offer.categoryIndex, offer.startsAt, offer.endsAt, wordsFrom, words.length);
-        offers.push(offer);
+        offerRows.push(offer.from, offer.to, offer.categoryIndex, offer.startsAt, offer.endsAt);
+        wordLists.push(offer.words.concat(cafe.words));
       }
-      cafeRows.push(0, 0, lat, lon, x, y, z, column, row, payments, from, offers.length);
     }
     // Copies have no spare room at the end.
     this.#cafeRows = cafeRows.slice();
     this.#offerRows = offerRows.slice();
-    this.#words = words.slice();
-    this.#schedules = cafes.map(({ schedule }) => schedule);
-    this.cafeCount = cafes.length;
-    this.cafes = cafes;
-    this.offers = offers.slice();
-    this.cafeJson = cafes.map(({ json }) => json);
-    this.offerJson = offers.map(({ json }) => json);
+    this.words = new OfferWords(wordLists);
   }
 
   moveTo(now) {
@@ -56,7 +56,7 @@ export class Block {
   }
 
   #moveCafeTo(cafe, now) {
-    const schedule = this.#schedules[cafe];
+    const { schedule, payments } = this.cafes[cafe];
     schedule.moveTo(now);
     let changesAt = Math.min(this.changesAt, schedule.until);
     let categories = 0;
@@ -66,10 +66,10 @@ export class Block {
       if (now < endsAt) changesAt = Math.min(changesAt, now < startsAt ? startsAt : endsAt);
       if (this.isRunning(offer, now)) categories |= 1 << this.categoryIndex(offer);
     }
-    const kinds = categories * this.#cafeField(cafe, PAYMENTS);
+    const kinds = categories * payments;
     const openKinds = schedule.isOpen ? kinds : 0;
-    this.#cafeRows[cafe * CAFE_COLUMNS + KINDS] = kinds;
-    this.#cafeRows[cafe * CAFE_COLUMNS + OPEN_KINDS] = openKinds;
+    this.#kinds[2 * cafe] = kinds;
+    this.#kinds[2 * cafe + 1] = openKinds;
     this.kinds |= kinds;
     this.openKinds |= openKinds;
     this.changesAt = changesAt;
@@ -84,7 +84,7 @@ export class Block {
   }
 
   kindsOf(cafe, onlyIfOpen) {
-    return this.#cafeField(cafe, onlyIfOpen ? OPEN_KINDS : KINDS) | 0;
+    return this.#kinds[2 * cafe + (onlyIfOpen ? 1 : 0)];
   }
 
   lat(cafe) {
@@ -132,11 +132,11 @@ export class Block {
     return this.#offerField(offer, STARTS_AT) <= now && now < this.#offerField(offer, ENDS_AT);
   }
 
-  matches(offer, search) {
-    return search.isFoundIn(
-      this.#words,
-      this.#offerField(offer, WORDS_FROM) | 0,
-      this.#offerField(offer, WORDS_TO) | 0,
-    );
+  listCafe(cafe, list) {
+    list.add(this.#json, this.#cafeField(cafe, JSON_FROM) | 0, this.#cafeField(cafe, JSON_TO) | 0);
+  }
+
+  listOffer(offer, list) {
+    list.add(this.#json, this.#offerField(offer, JSON_FROM) | 0, this.#offerField(offer, JSON_TO) | 0);
   }
 }

@@ -1,10 +1,13 @@
-/** A query's box, with its edges. Reading these from the rules' array form allocates at every test. */
+/** A power of two, so that turning degrees into steps rounds nothing. */
+export const STEPS_PER_DEGREE = 2 ** 22;
+
+/** A query's box, with its edges, in steps. Reading these from the rules' array form allocates at every test. */
 export class Box {
   constructor([west, south, east, north]) {
-    this.west = west;
-    this.south = south;
-    this.east = east;
-    this.north = north;
+    this.west = west * STEPS_PER_DEGREE;
+    this.south = south * STEPS_PER_DEGREE;
+    this.east = east * STEPS_PER_DEGREE;
+    this.north = north * STEPS_PER_DEGREE;
     this.crossesAntimeridian = west > east;
   }
 
@@ -19,7 +22,9 @@ export class Box {
   }
 
   contains(lat, lon) {
-    return this.#reaches(lon, lat, lon, lat);
+    const east = lon * STEPS_PER_DEGREE;
+    const north = lat * STEPS_PER_DEGREE;
+    return this.#reaches(east, north, east, north);
   }
 
   #reaches(west, south, east, north) {

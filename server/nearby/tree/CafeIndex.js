@@ -26,6 +26,10 @@ export class CafeIndex {
     this.#root.add(cafe);
   }
 
+  hasCafe(id) {
+    return this.#cafes.has(id);
+  }
+
   removeCafe(id) {
     const cafe = this.#cafes.get(id);
     if (!cafe) return;
@@ -45,7 +49,7 @@ export class CafeIndex {
   /** Offers of a café that is not here, being suspended, are left out. */
   putOffers(cafeId, rows, forgetUntil) {
     const cafe = this.#cafes.get(cafeId);
-    if (!cafe) return;
+    if (!cafe || rows.every((row) => cafe.overwriteOffer(row, this.vocabulary))) return;
     this.vocabulary.removeCafe(cafe);
     cafe.putOffers(rows, this.vocabulary, forgetUntil);
     this.vocabulary.addCafe(cafe);

@@ -1,8 +1,14 @@
 import { Block } from './Block.js';
+import { STEPS_PER_DEGREE } from './Box.js';
 import { atLevel, LAST_LEVEL } from './grid.js';
 import { chordLength, toVector } from './sphere.js';
 
-const LEAF_SIZE = 32;
+/** Reaching a leaf costs more than reading through it: at 32, searches for words took twice as long. */
+const LEAF_SIZE = 128;
+const FAR = 1_000_000_000;
+
+const atMost = (bound, value) => (value < bound ? Math.floor(value) | 0 : bound);
+const atLeast = (bound, value) => (value > bound ? Math.ceil(value) | 0 : bound);
 
 /** One cell of the grid: a leaf with its cafés in a `block`, or a branch with up to four `children`. */
 export class Quad {
@@ -16,17 +22,18 @@ export class Quad {
   /** Sums that pins have asked for, by filter. */
   tallies = null;
 
-  // The extent of the cafés inside, in degrees and as vectors. It never shrinks, which is harmless.
-  west = Infinity;
-  south = Infinity;
-  east = -Infinity;
-  north = -Infinity;
-  minX = Infinity;
-  minY = Infinity;
-  minZ = Infinity;
-  maxX = -Infinity;
-  maxY = -Infinity;
-  maxZ = -Infinity;
+  // The extent of the cafés inside, in the box's steps and as vectors. It never shrinks, which is harmless.
+  // It is rounded outwards, because V8 keeps whole numbers in the object and each fraction somewhere else.
+  west = FAR;
+  south = FAR;
+  east = -FAR;
+  north = -FAR;
+  minX = FAR;
+  minY = FAR;
+  minZ = FAR;
+  maxX = -FAR;
+  maxY = -FAR;
+  maxZ = -FAR;
 
   #cafes = [];
   #parent;
@@ -88,16 +95,16 @@ export class Quad {
   }
 
   #extendTo({ lat, lon }, { x, y, z }) {
-    this.west = Math.min(this.west, lon);
-    this.south = Math.min(this.south, lat);
-    this.east = Math.max(this.east, lon);
-    this.north = Math.max(this.north, lat);
-    this.minX = Math.min(this.minX, x);
-    this.minY = Math.min(this.minY, y);
-    this.minZ = Math.min(this.minZ, z);
-    this.maxX = Math.max(this.maxX, x);
-    this.maxY = Math.max(this.maxY, y);
-    this.maxZ = Math.max(this.maxZ, z);
+    this.west = atMost(this.west, lon * STEPS_PER_DEGREE);
+    this.south = atMost(this.south, lat * STEPS_PER_DEGREE);
+    this.east = atLeast(this.east, lon * STEPS_PER_DEGREE);
+    this.north = atLeast(this.north, lat * STEPS_PER_DEGREE);
+    this.minX = atMost(this.minX, x);
+    this.minY = atMost(this.minY, y);
+    this.minZ = atMost(this.minZ, z);
+    this.maxX = atLeast(this.maxX, x);
+    this.maxY = atLeast(this.maxY, y);
+    this.maxZ = atLeast(this.maxZ, z);
   }
 
   #childFor(cafe) {
