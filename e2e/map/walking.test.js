@@ -152,6 +152,18 @@ test('the rings lie where the minutes say, and hide when too small to read', asy
   }).toPass();
 });
 
+test("a ring's label steps aside for a pin", async ({ server, openApp }) => {
+  await addDeals(server, fromModa(307), { title: 'At the top of the ring' });
+  const page = await openApp();
+  await expect(pins(page)).toHaveCount(1);
+  const label = page.getByTestId('ring-label').first();
+  await expect(async () => {
+    const [pin, text] = [await centreOf(pins(page)), await centreOf(label)];
+    expect(Math.hypot(pin.x - text.x, pin.y - text.y)).toBeGreaterThan(44);
+  }).toPass();
+  await expect(label).toBeInViewport();
+});
+
 test('a row warns of an end or a closing that comes first, soon, or has come', async ({
   server,
   openApp,

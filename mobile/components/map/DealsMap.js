@@ -15,7 +15,7 @@ export function DealsMap({ frame, floor, canvasProps, pins, chosenPin, onPinPres
   return (
     <View style={[styles.map, { width: frame.width, height: frame.height }]}>
       <MapCanvas label={t('map.label')} frame={frame} floor={floor} onPress={onPress} {...canvasProps}>
-        <WalkRings frame={frame} />
+        <WalkRings frame={frame} pins={pins} />
         {pins.map((pin) => (
           <Pin key={pin.id} pin={pin} isChosen={pin.id === chosenPin?.id} onPress={onPinPress} />
         ))}

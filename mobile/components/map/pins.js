@@ -1,5 +1,6 @@
 import { boxContains, distanceMetres } from '../../../rules/geo.js';
 import { CATEGORIES } from '../../../rules/offers.js';
+import { pointsApart } from './camera';
 import { countByCategory } from './entries';
 
 // Works the server's pins over on the phone, so that a filter shows on the map before any reply.
@@ -61,3 +62,10 @@ export function tallyPins(pins, entries) {
 }
 
 export const pinHolds = (pin, cafe) => (pin.cafeId ? pin.cafeId === cafe.id : boxContains(pin.bounds, cafe));
+
+/** Whether a place is drawn within so many points of a pin's middle. */
+export const isNearPin = (place, pins, { zoom, points }) =>
+  pins.some((pin) => {
+    const { x, y } = pointsApart(pin, place, zoom);
+    return Math.hypot(x, y) < points;
+  });

@@ -3,22 +3,18 @@ import { useSelector } from 'react-redux';
 import { selectFix, selectOriginKind } from '../../../redux/slices/location.slice';
 import { selectView } from '../../../redux/slices/nearby.slice';
 import { themedStyles } from '../../themes/theme';
-import { pointsApart } from '../camera';
 import { MapMarker } from '../canvas/MapCanvas';
+import { isNearPin } from '../pins';
 
 /** Any nearer to a pin's middle, the dot would hide its number or icon. */
 const HIDING_POINTS = 18;
-
-function wouldHide(pin, fix, zoom) {
-  const { x, y } = pointsApart(pin, fix, zoom);
-  return Math.hypot(x, y) < HIDING_POINTS;
-}
 
 /** A rough position is a wide patch with no centre to trust. On a pin, the dot becomes a collar round it. */
 function selectLook(state, pins) {
   const [fix, view] = [selectFix(state), selectView(state)];
   if (selectOriginKind(state) === 'rough') return 'patch';
-  return fix && view && pins.some((pin) => wouldHide(pin, fix, view.camera.zoom)) ? 'collar' : 'spot';
+  const isOnPin = fix && view && isNearPin(fix, pins, { zoom: view.camera.zoom, points: HIDING_POINTS });
+  return isOnPin ? 'collar' : 'spot';
 }
 
 export function UserDot({ pins }) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { distanceMetres, offsetPoint } from '../../../../rules/geo.js';
+import { offsetPoint } from '../../../../rules/geo.js';
 import { walkRadiusMetres } from '../../../../rules/walk.js';
 import { selectOriginKind, selectPosition } from '../../../redux/slices/location.slice';
 import { selectView } from '../../../redux/slices/nearby.slice';
@@ -10,11 +10,13 @@ import { Text } from '../../Text';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { isInClearSight, pointsApart } from '../camera';
 import { MapDashedLine, MapMarker } from '../canvas/MapCanvas';
+import { isNearPin } from '../pins';
 
 const RING_MINUTES = [5, 10, 15];
 const SEGMENTS = 96;
 /** Rings closer together than this would crowd their labels. */
 const READABLE_POINTS = 32;
+const LABEL_CLEARANCE_POINTS = 48;
 
 /** Points round the ring, from its northernmost. */
 function ringAround(centre, minutes) {
@@ -25,20 +27,22 @@ function ringAround(centre, minutes) {
   });
 }
 
-/** At the ring's top, or where that is out of sight, on the part of it that is nearest the map's middle. */
-function labelPlace(places, camera, frame) {
-  if (isInClearSight(places[0], camera, frame)) return places[0];
-  const inSight = places.filter((place) => isInClearSight(place, camera, frame));
-  return inSight.sort((a, b) => distanceMetres(a, camera) - distanceMetres(b, camera))[0] ?? places[0];
+/** As high on the ring as is in sight, and clear of the pins if it can be. */
+function labelPlace(places, { camera, frame, pins }) {
+  const inSight = places
+    .filter((place) => isInClearSight(place, camera, frame))
+    .sort((a, b) => b.lat - a.lat);
+  const isFree = (place) => !isNearPin(place, pins, { zoom: camera.zoom, points: LABEL_CLEARANCE_POINTS });
+  return inSight.find(isFree) ?? inSight[0] ?? places[0];
 }
 
-function Ring({ centre, minutes, frame }) {
+function Ring({ centre, minutes, frame, pins }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const places = useMemo(() => ringAround(centre, minutes), [centre, minutes]);
   const { camera } = useSelector(selectView);
-  const label = useMemo(() => labelPlace(places, camera, frame), [places, camera, frame]);
+  const label = useMemo(() => labelPlace(places, { camera, frame, pins }), [places, camera, frame, pins]);
   return (
     <>
       <MapDashedLine places={places} color={colors.ring} />
@@ -60,11 +64,11 @@ function selectAreRingsReadable(state) {
   return pointsApart(position, firstRing, view.camera.zoom).y >= READABLE_POINTS;
 }
 
-export function WalkRings({ frame }) {
+export function WalkRings({ frame, pins }) {
   const position = useSelector(selectPosition);
   if (!useSelector(selectAreRingsReadable)) return null;
   return RING_MINUTES.map((minutes) => (
-    <Ring key={minutes} centre={position} minutes={minutes} frame={frame} />
+    <Ring key={minutes} centre={position} minutes={minutes} frame={frame} pins={pins} />
   ));
 }
 
