@@ -44,6 +44,10 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// Hermes may lack these.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { AppState, Dimensions, StyleSheet } from 'react-native';
 import { persistStore } from 'redux-persist';
 import { boxCentre } from '../../rules/geo.js';
 import { toIso } from '../../rules/time.js';
@@ -16,6 +16,7 @@ import { answerRequests, createTestStore } from './render';
 // Runs App.js on a pretend phone, whose clock moves only by `pass`.
 
 jest.mock('../redux/store', () => ({}));
+jest.mock('../config/socket', () => ({ openSocket: () => () => {} }));
 jest.mock('expo-notifications', () => require('./notificationsStandIn'));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), unregisterTaskAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({
@@ -79,6 +80,11 @@ export function serveDeals(deals = DEALS) {
   });
 }
 
+export function leaveUnanswered() {
+  const neverAnswered = () => new Promise(() => {});
+  answerRequests({ 'GET /offers': neverAnswered, 'GET /pins': neverAnswered });
+}
+
 export const mapProps = () => screen.getByTestId('native-map', { includeHiddenElements: true }).props;
 
 /** Starts the app from what the phone has saved, and waits for the first view. Gives the store. */
@@ -98,7 +104,14 @@ export const sendFix = (place) => after(() => gps.watches.forEach((watch) => wat
 
 export const switchApp = (state) => after(() => appStateListeners.forEach((listener) => listener(state)));
 
-/** What a screen reader hears of each row. */
-export const rows = () => screen.queryAllByTestId('offer-row').map(({ props }) => props.accessibilityLabel);
+// FlashList reuses its cells, so only their `top` gives the order.
+const topOf = (element) => StyleSheet.flatten(element.props.style)?.top ?? topOf(element.parent);
+
+/** What a screen reader hears of each row, from the top. */
+export const rows = () =>
+  screen
+    .queryAllByTestId('offer-row')
+    .sort((a, b) => topOf(a) - topOf(b))
+    .map(({ props }) => props.accessibilityLabel);
 
 export const rowTitles = () => rows().map((sentence) => sentence.split(',')[0]);

@@ -6,7 +6,16 @@ import { cafeAt, dealAt, fromModa, MODA } from '../testing/deals';
 import { gps, locationAt } from '../testing/locationStandIn';
 import { nativeMap } from '../testing/mapsStandIn';
 import { answerRequests } from '../testing/render';
-import { after, CITY, launch, mapProps, pass, rowTitles, serveDeals } from '../testing/wholeApp';
+import {
+  after,
+  CITY,
+  launch,
+  leaveUnanswered,
+  mapProps,
+  pass,
+  rowTitles,
+  serveDeals,
+} from '../testing/wholeApp';
 
 const busyCafe = cafeAt(fromModa(150));
 const DEALS = [
@@ -67,8 +76,7 @@ test('each marker has one child of fixed size that is not flattened, since Andro
 });
 
 test('a chip narrows the rows and the pins before any reply, and the changed pin is redrawn', async () => {
-  const neverAnswered = () => new Promise(() => {});
-  answerRequests({ 'GET /offers': neverAnswered, 'GET /pins': neverAnswered });
+  leaveUnanswered();
   expect(pinLabels()).toEqual(['Café with 2 deals', 'Café with 1 deal']);
   nativeMap.redrawMarker.mockClear();
   await tapChip('Coffee, 1');

@@ -52,8 +52,9 @@ export const selectAccess = (state) => state.location.access;
 export const selectFix = (state) => state.location.fix;
 export const selectPosition = (state) => state.location.position;
 
-/** Where walks start: the user, or else the map's centre. Null before either is known. */
-export const selectOrigin = (state) => state.location.position ?? state.nearby.view?.camera ?? null;
+/** Where walks start: the user, or else the map's centre. The map starts where the saved list was. */
+export const selectOrigin = ({ location, nearby }) =>
+  location.position ?? (nearby.view ?? nearby.saved?.view)?.camera ?? null;
 
 /** How far to trust the minutes: exact, rough, or centre for minutes from the map's centre. */
 export function selectOriginKind({ location: { position } }) {
