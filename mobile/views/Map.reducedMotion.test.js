@@ -3,10 +3,13 @@ import { MODA } from '../testing/deals';
 import { nativeMap } from '../testing/mapsStandIn';
 import { launch, sendFix, serveDeals, tap } from '../testing/wholeApp';
 
-// Reanimated reads the phone's setting once, as it loads.
+// Reanimated reads the phone's setting once, as it loads, and warns developers of it.
 jest.mock('react-native-reanimated', () => {
   globalThis._REANIMATED_IS_REDUCED_MOTION = true;
-  return jest.requireActual('react-native-reanimated');
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const reanimated = jest.requireActual('react-native-reanimated');
+  warn.mockRestore();
+  return reanimated;
 });
 
 test('with reduced motion the map jumps, and screens do not slide', async () => {
