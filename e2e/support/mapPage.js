@@ -28,13 +28,8 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 export const pins = (page) => page.getByTestId('pin');
 
-/** Each row's sentence, top to bottom. The list recycles its rows, so the page's own order means nothing. */
 export const rowSentences = (page) =>
-  rows(page).evaluateAll((elements) =>
-    elements
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((element) => element.getAttribute('aria-label')),
-  );
+  rows(page).evaluateAll((elements) => elements.map((element) => element.getAttribute('aria-label')));
 
 export const rowTitles = async (page) => (await rowSentences(page)).map((sentence) => sentence.split(',')[0]);
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +11,7 @@ import { OfferRow, OfferRowSkeleton } from '../../offers/OfferRow';
 import { themedStyles } from '../../themes/theme';
 import { ListHeading } from './ListHeading';
 import { NoDeals } from './NoDeals';
-
-// Left on, it would keep a nearer row that arrives out of sight above the first.
-const NO_ANCHORING = { disabled: true };
+import { WindowedList } from './WindowedList';
 
 const keyOf = ({ offer }) => offer.id;
 
@@ -51,13 +48,12 @@ export function OfferList({ scene, moves, renderScrollComponent, style, ...rest 
   return (
     <View testID="offer-list" style={[styles.list, style]} {...touchProps} {...rest}>
       <ListHeading scene={scene} />
-      <FlashList
+      <WindowedList
         ref={list}
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderRow}
         renderScrollComponent={renderScrollComponent}
-        maintainVisibleContentPosition={NO_ANCHORING}
         onScroll={onScroll}
         ListFooterComponent={
           <View style={[styles.inset, { paddingBottom }]}>

@@ -1,0 +1,13 @@
+import { FlatList } from 'react-native';
+
+// FlashList recycles its rows in any order. A phone's screen reader goes by where they lie, but a browser's,
+// and the Tab key, go by their order in the page, which FlatList keeps.
+
+/** These stay mounted wherever the list is scrolled to. They fill the resting sheet. */
+const FIRST_ROWS = 4;
+/** In heights of the list: what is in sight, and half as much on either side. */
+const WINDOW = 2;
+
+export const WindowedList = (props) => (
+  <FlatList initialNumToRender={FIRST_ROWS} windowSize={WINDOW} {...props} />
+);
