@@ -1,14 +1,14 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { useTextScale } from '../themes/textScale';
 import { themedStyles, useTheme } from '../themes/theme';
 import { Touchable } from '../Touchable';
-import { selectOfferText } from './offerText';
 import { Picture } from './Picture';
 import { Price } from './Price';
+import { useOfferText } from './useOfferText';
 import { WalkBadge } from './WalkBadge';
 
 /** Under this many points of normal-sized text, the walk badge goes beneath the words. */
@@ -30,10 +30,13 @@ function CafeLine({ name, text }) {
   );
 }
 
-/** One offer in a list or on a card. `onOpen` gets its id. Under its café's name, pass `hidesCafe`. */
+/**
+ * One offer in a list or on a card. `onOpen` gets its id. Under its café's name, pass `hidesCafe`.
+ * Each reply brings its offers afresh, so they are compared by what they hold.
+ */
 export const OfferRow = memo(function OfferRow({ offer, cafe, hidesCafe = false, onOpen, style }) {
   const styles = useStyles();
-  const text = useSelector((state) => selectOfferText(state, offer, cafe), shallowEqual);
+  const text = useOfferText(offer, cafe);
   const isCramped = useWindowDimensions().width / useTextScale() < CRAMPED_BELOW;
   const walk = text.walkLabel && (
     <WalkBadge label={text.walkLabel} kind={text.walkKind} isInline={isCramped} />
@@ -66,7 +69,7 @@ export const OfferRow = memo(function OfferRow({ offer, cafe, hidesCafe = false,
       {!isCramped && walk}
     </Touchable>
   );
-});
+}, isDeepEqual);
 
 export function OfferRowSkeleton() {
   const styles = useStyles();
