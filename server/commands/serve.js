@@ -1,4 +1,5 @@
 import { OperatorError } from '../OperatorError.js';
+import { tuneV8 } from './support/tuneV8.js';
 import { withDatabase } from './support/withDatabase.js';
 import { readConfig } from '../config.js';
 
@@ -10,6 +11,7 @@ async function run() {
       `serve needs ${missing.join(' and ')} to mail sign-in codes. To try the app without mail, run "cafe-deals demo".`,
     );
   }
+  tuneV8();
   const { smtpMailer } = await import('../accounts/mailers.js');
   const { isDemoDatabase } = await import('../demo/marker.js');
   const { runServer } = await import('./support/runServer.js');

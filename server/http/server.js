@@ -1,17 +1,14 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
-import { constants as zlib } from 'node:zlib';
-import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { Refusal } from '../../rules/refusals/index.js';
 import { MINUTE, SECOND } from '../../rules/time.js';
+import { compressJson } from './compression.js';
 import { replyWithError } from './errors.js';
 
 const MAX_BODY_BYTES = 32 * 1024;
-// Up to here compressing takes under a millisecond, which is less than a stream and a thread cost.
-const MAX_INLINE_COMPRESSION_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 120 * SECOND;
 
 const OWN_HOST_ONLY = {
@@ -56,6 +53,8 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
   const app = Fastify({
     // Requests are logged at 'info', with their URLs, so the level must stay above it.
     logger: { level: 'warn', stream: logStream, serializers: { err: describeError } },
+    // No line names a request, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -88,12 +87,6 @@ export async function createHttpServer(config, { logStream = process.stderr } = 
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
     throw new Refusal('not_found');
   });
-  await app.register(compress, {
-    encodings: ['br', 'gzip'],
-    globalDecompression: false,
-    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: 3 },
-    syncThreshold: MAX_INLINE_COMPRESSION_BYTES,
-  });
+  app.addHook('onSend', compressJson);
   return app;
 }

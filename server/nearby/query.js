@@ -14,13 +14,16 @@ const isWithin = (value, limit) => Math.abs(value) <= limit;
 
 /** A field whose text `read` turns into a value, or into undefined if it is not what `expected` says. */
 function field(expected, read, { required = false } = {}) {
-  const text = z.string(`Give ${expected}`).describe(expected);
-  return (required ? text : text.optional()).transform((given, context) => {
-    if (!required && !given?.trim()) return undefined;
-    const value = read(given);
-    if (value === undefined) context.addIssue(`Give ${expected}`);
-    return value;
-  });
+  const schema = z
+    .string(`Give ${expected}`)
+    .describe(expected)
+    .transform((given, context) => {
+      if (!required && !given.trim()) return undefined;
+      const value = read(given);
+      if (value === undefined) context.addIssue(`Give ${expected}`);
+      return value;
+    });
+  return required ? schema : schema.optional();
 }
 
 function readBox(text) {
