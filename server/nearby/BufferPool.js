@@ -10,7 +10,7 @@ export class BufferPool {
   lend(length, response) {
     if (length > BUFFER_BYTES) return Buffer.allocUnsafe(length);
     const buffer = this.#spare.pop() ?? Buffer.allocUnsafeSlow(BUFFER_BYTES);
-    response.on('finish', () => {
+    response.once('finish', () => {
       if (this.#spare.length < MAX_SPARE) this.#spare.push(buffer);
     });
     return buffer.subarray(0, length);

@@ -6,6 +6,8 @@ import { Walk } from './Walk.js';
 
 // Few enough that the requests which wait behind one batch do not notice.
 export const BATCH_SIZE = 200;
+// Changed cafés lie anywhere, so each may have a leaf of its own to pack.
+const CHANGES_BATCH_SIZE = 40;
 // A clock that is put back by less than this needs no reload.
 const KEEP_ENDED_FOR = HOUR;
 const RETRY_MS = SECOND;
@@ -71,7 +73,7 @@ export class Catalogue {
     await this.#lastStep;
   }
 
-  /** Waits for the first batch only: a small catalogue is right at once, and a large one holds nobody up. */
+  /** Waits for the first step only: a small catalogue is right at once, and a large one holds nobody up. */
   async #reloadInBackground() {
     const walk = this.#startWalk();
     const hasMore = await this.#takeStep(walk);
@@ -119,9 +121,9 @@ export class Catalogue {
   }
 
   async #inBatches(ids, read) {
-    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    for (let start = 0; start < ids.length; start += CHANGES_BATCH_SIZE) {
       if (start > 0) await nextTurn();
-      await this.#inTurn(() => read(ids.slice(start, start + BATCH_SIZE)));
+      await this.#inTurn(() => read(ids.slice(start, start + CHANGES_BATCH_SIZE)));
       this.#settle();
     }
   }

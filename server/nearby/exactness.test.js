@@ -5,14 +5,9 @@ import { DAY, HOUR, MINUTE } from '../../rules/time.js';
 import { newCafeRow } from '../cafes/rows.js';
 import { recordChange } from '../live/changes.js';
 import { NOON, serverFor } from '../testing/testServer.js';
-import { cafeFields, cafes, lattices, offers, queries } from './testing/arbitraries.js';
+import { cafeFields, cafes, lattices, many, offers, queries, SEED } from './testing/arbitraries.js';
 import { checkPins, expectedOffers, readEverything } from './testing/bruteForce.js';
 import { insertCafes, offerRow, replaceCatalogue, toQueryText } from './testing/catalogues.js';
-
-const SEED = Number(process.env.TEST_SEED ?? 20270310);
-
-const many = (arbitrary, minLength, maxLength = minLength) =>
-  fc.array(arbitrary, { minLength, maxLength, size: 'max' });
 
 /** Resolves to how many offers the queries listed. */
 async function checkQueries({ call, db, clock }, list) {

@@ -7,6 +7,11 @@ import { DAY, HOUR } from '../../../rules/time.js';
 import { MODA } from '../../testing/seeds.js';
 import { NOON } from '../../testing/testServer.js';
 
+export const SEED = Number(process.env.TEST_SEED ?? 20270310);
+
+export const many = (arbitrary, minLength, maxLength = minLength) =>
+  fc.array(arbitrary, { minLength, maxLength, size: 'max' });
+
 const mostly = (usual, rare, weight = 5) => fc.oneof({ arbitrary: usual, weight }, rare);
 const sometimes = (arbitrary) => mostly(fc.constant(undefined), arbitrary, 3);
 const daily = (...spans) => Object.fromEntries(WEEKDAYS.map((day) => [day, spans]));

@@ -21,12 +21,14 @@ const OFFER = {
   announcedAt: NOON,
 };
 
+export const cafeRow = (fields) => newCafeRow({ ...CAFE, ...fields }, null, NOON);
+
 export const offerRow = (fields, cafeId) => newOfferRow({ ...OFFER, ...fields }, cafeId, NOON);
 
 /** Inserts cafés, each with its `offers` or else one latte. Fields that are left out get defaults. */
 export async function insertCafes(tx, cafes) {
   for (const { offers = [{}], ...fields } of cafes) {
-    const cafe = newCafeRow({ ...CAFE, ...fields }, null, NOON);
+    const cafe = cafeRow(fields);
     await tx.insertInto('cafes').values(cafe).execute();
     const rows = offers.map((offer, index) => offerRow({ id: `${cafe.id}-${index}`, ...offer }, cafe.id));
     if (rows.length > 0) await tx.insertInto('offers').values(rows).execute();

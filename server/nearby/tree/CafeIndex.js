@@ -3,16 +3,23 @@ import { Quad } from './Quad.js';
 import { Schedule } from './Schedule.js';
 import { Vocabulary } from './Vocabulary.js';
 
+/** Reaching a leaf costs more than reading through it: at 32, searches for words took twice as long. */
+const LEAF_SIZE = 128;
+
 /** Every active café in a quadtree that changes in place, so that it never has to be rebuilt. */
 export class CafeIndex {
   vocabulary = new Vocabulary();
   /** Counts up with each café that is put. */
   version = 0;
-  #root = new Quad(null, { column: 0, row: 0 });
+  #root;
   /** In the order that they were put. */
   #cafes = new Map();
   #schedules = new Map();
   #time = -Infinity;
+
+  constructor(leafSize = LEAF_SIZE) {
+    this.#root = new Quad(null, { column: 0, row: 0 }, leafSize);
+  }
 
   /** Adds or replaces a café, with all its offers. */
   putCafe(row, offerRows) {

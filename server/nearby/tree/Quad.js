@@ -3,8 +3,7 @@ import { STEPS_PER_DEGREE } from './Box.js';
 import { atLevel, LAST_LEVEL } from './grid.js';
 import { chordLength, toVector } from './sphere.js';
 
-/** Reaching a leaf costs more than reading through it: at 32, searches for words took twice as long. */
-const LEAF_SIZE = 128;
+/** Beyond any coordinate, and still a small integer to V8. */
 const FAR = 1_000_000_000;
 
 const atMost = (bound, value) => (value < bound ? Math.floor(value) | 0 : bound);
@@ -37,10 +36,12 @@ export class Quad {
 
   #cafes = [];
   #parent;
+  #leafSize;
 
   /** `column` and `row` are those of any spot inside. */
-  constructor(parent, { column, row }) {
+  constructor(parent, { column, row }, leafSize) {
     this.#parent = parent;
+    this.#leafSize = leafSize;
     this.level = parent ? parent.level + 1 : 0;
     this.column = column;
     this.row = row;
@@ -55,7 +56,7 @@ export class Quad {
     cafe.leaf = this;
     this.#cafes.push(cafe);
     this.markChanged();
-    if (this.#cafes.length > LEAF_SIZE && this.level < LAST_LEVEL) this.#split();
+    if (this.#cafes.length > this.#leafSize && this.level < LAST_LEVEL) this.#split();
   }
 
   /** Call it on the café's leaf. */
@@ -111,7 +112,7 @@ export class Quad {
     for (const child of this.children) {
       if (atLevel((child.column ^ cafe.column) | (child.row ^ cafe.row), child.level) === 0) return child;
     }
-    const child = new Quad(this, cafe);
+    const child = new Quad(this, cafe, this.#leafSize);
     this.children.push(child);
     return child;
   }
