@@ -1,4 +1,5 @@
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { SERVER_URL } from '../config/server';
 import { stackScreens, tabs } from './screens';
 
@@ -7,6 +8,8 @@ const pathsOf = (screens) =>
 
 export const linking = {
   prefixes: [createURL('/'), SERVER_URL],
+  // The default gives up after 150 ms, so a slow cold start would lose the link.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // A link opened from cold still has the map behind it.
     initialRouteName: 'Tabs',
