@@ -32,6 +32,7 @@ test('signing in by e-mail explains each mistake, leads to the map and lasts', a
   await button(page, 'Use another address').click();
   await signInByMail(page, server, 'ada@example.com');
   await expect(tab(page, 'Map')).toHaveAttribute('aria-selected', 'true');
+  await expect.poll(() => savedText(page)).toContain('ada@example.com');
   await page.goto('/app/profile');
   await expect(shown(page, 'ada@example.com')).toBeVisible();
 });

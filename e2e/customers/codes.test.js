@@ -157,7 +157,7 @@ test('a code turns to Redeemed by itself, also after a dropped connection', asyn
 
   // This tab does not poll, so only the socket can move the Profile tab's count of open codes.
   const first = await claim();
-  await expect(tab(page, 'Profile')).toContainText('1');
+  await expect(tab(page, 'Profile')).toHaveAccessibleName('Profile, 1 open code');
   await socket.cut();
   await redeem(first.value);
   socket.restore();

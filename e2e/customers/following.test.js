@@ -1,4 +1,4 @@
-import { HOUR } from '../../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
 import { expectNoSeriousAxeFindings } from '../support/accessibility.js';
 import { expect, test } from '../support/test.js';
 import { button, customerScene, savedText, shown, socketSwitch, tab } from './scene.js';
@@ -75,6 +75,26 @@ test('a favourite goes with a swipe or a tap, and can be had back', async ({ ser
   await shown(page, 'Martı Kahve').click();
   await expect(page.getByRole('heading', { name: 'Martı Kahve' })).toBeVisible();
   await expect.poll(() => followed(server, user)).toEqual(['Martı Kahve']);
+});
+
+test('a push waits long enough to be tapped', async ({ server, openApp }) => {
+  const { open, cafe, follow } = await customerScene(server, openApp);
+  await follow();
+  const socket = socketSwitch();
+  const prepare = (page) => Promise.all([page.clock.install(), socket.prepare(page)]);
+  const page = await open('/app/favourites', { prepare });
+  await socket.greeted;
+  await expect(button(page, 'Unfollow Martı Kahve')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  await publish(server, cafe);
+  await expect(async () => {
+    await page.clock.runFor(100);
+    expect(await push(page).count()).toBe(1);
+  }).toPass();
+  await page.clock.runFor(7 * SECOND);
+  await expect(push(page)).toBeVisible();
+  await page.clock.resume();
+  await expect(push(page)).toBeHidden();
 });
 
 test('a heart that cannot be saved says so and goes back', async ({ server, openApp }) => {

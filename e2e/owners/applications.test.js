@@ -4,7 +4,7 @@ import { importMap } from '../../server/importing/importMap.js';
 import { applicationBody, plainImage } from '../../server/testing/owners.js';
 import { MODA } from '../../server/testing/seeds.js';
 import { expectNoSeriousAxeFindings } from '../support/accessibility.js';
-import { button, dialog, expect, fillIn, shown, tab, test } from './steps.js';
+import { button, card, dialog, expect, fillIn, shown, tab, test } from './steps.js';
 
 test.use({ serverOptions: { env: { BILLING: 'local' } } });
 
@@ -59,6 +59,7 @@ test('acceptance check 10: application approval', async ({ server, openAs }) => 
   await expect(admin.getByTestId('cafe-photo').locator('img')).toHaveJSProperty('naturalWidth', 400);
   await expectNoSeriousAxeFindings(admin);
   await button(admin, 'Approve').click();
+  await button(dialog(admin), 'Approve').click();
   await expect(shown(admin, 'No applications are waiting')).toBeVisible();
 
   await expect(shown(page, 'Köz Ocağı is approved')).toBeVisible();
@@ -81,11 +82,14 @@ test('a rejection needs a reason, and the applicant applies again from a filled-
   });
   const page = await openAs(user, '/app/business');
   const admin = await openAs(await server.addUser({ role: 'admin' }), '/app/review');
-  await admin.getByRole('button', { name: /Köz Ocağı.*Tax number already in use/ }).click();
-  await button(admin, 'Reject').click();
+  await expect(card(admin, 'Köz Ocağı')).toContainText('Tax number already in use');
+  await expectNoSeriousAxeFindings(admin);
+  await button(card(admin, 'Köz Ocağı'), 'Reject').click();
   await button(dialog(admin), 'Reject').click();
   await expect(dialog(admin).getByRole('alert')).toHaveText('This is required');
   await fillIn(admin, { Reason: 'The tax number is another café’s' });
+  await button(dialog(admin), 'Close').click();
+  await button(admin, 'Keep editing').click();
   await button(dialog(admin), 'Reject').click();
 
   await expect(shown(page, 'rejected: The tax number is another café’s')).toBeVisible();

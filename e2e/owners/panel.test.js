@@ -81,7 +81,7 @@ test('"Run again" copies an offer to the next day at the same hours', async ({ s
   await button(page, 'Publish').click();
   await button(dialog(page), 'Publish').click();
   await expect(card(page, 'Latte')).toHaveText([
-    /Scheduled.*11 Mar 08:00 – 11 Mar 11:00.*20 of 20 left/,
+    /11 Mar 08:00 – 11 Mar 11:00.*Scheduled.*20 of 20 left/,
     /Ended/,
   ]);
 });
@@ -101,7 +101,7 @@ test("an ambiguous price and the server's refusal stand beside their fields", as
   await fillIn(page, { 'Total uses': '5' });
   await button(page, 'Save changes').click();
   await button(dialog(page), 'Save changes').click();
-  await expect(card(page, 'Latte')).toContainText(/Sold out.*₺1,250/);
+  await expect(card(page, 'Latte')).toContainText(/₺1,250.*Sold out/);
 });
 
 test('an offline publish keeps what was typed, and trying again makes one offer', async ({
@@ -125,12 +125,29 @@ test('an offline publish keeps what was typed, and trying again makes one offer'
   expect(await offersOf(server, cafe)).toHaveLength(1);
 });
 
-test('leaving a changed form asks first', async ({ server, openAs }) => {
+test('a title that is too long names the limit as it is typed', async ({ server, openAs }) => {
+  const page = await openAs((await server.addCafe()).owner, '/app/offer-editor');
+  await fillIn(page, { Title: 'x'.repeat(61) });
+  await expect(page.getByRole('alert')).toHaveText('Use at most 60 characters. This has 61.');
+  await fillIn(page, { Title: ` ${'x'.repeat(60)} ` });
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test("leaving a changed form asks first, by the app's buttons or the browser's", async ({
+  server,
+  openAs,
+}) => {
   const page = await openAs((await server.addCafe()).owner, PANEL);
   await button(page, 'New offer').click();
   await fillIn(page, { Title: 'Brow' });
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await page.evaluate('history.back()');
+  await button(page, 'Keep editing').click();
+  const question = page.waitForEvent('dialog');
+  await page.evaluate('void setTimeout(() => location.reload())');
+  expect((await question).type()).toBe('beforeunload');
+  await (await question).dismiss();
   await expect(page.getByLabel('Title')).toHaveValue('Brow');
   await button(page, 'Back').click();
   await button(page, 'Discard changes').click();
@@ -187,6 +204,13 @@ for (const colorScheme of ['light', 'dark']) {
     await expectNoSeriousAxeFindings(page);
   });
 }
+
+test('an offer with no codes says so in place of an empty chart', async ({ server, openAs }) => {
+  const cafe = await server.addCafe();
+  await server.addOffer(cafe);
+  const page = await openAs(cafe.owner, `${PANEL}/reports`);
+  await expect(card(page, 'Latte')).toContainText('No codes were taken in the last 30 days.');
+});
 
 test('in Turkish, prices and problems are Turkish too', async ({ server, openAs }) => {
   const cafe = await server.addCafe();

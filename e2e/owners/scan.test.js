@@ -51,14 +51,14 @@ test('with the camera denied, typed codes get their reasons', async ({ server, o
   await expect(shown(owner, 'The camera is off, so type the code.')).toBeVisible();
   await expectNoSeriousAxeFindings(owner);
 
-  for (const [value, reason] of [
-    [stale.value, 'Expired'],
-    [foreign.value, "Other café's code"],
-    ['ZZZZZZ', 'Not found'],
+  for (const [value, reason, wayOn] of [
+    [stale.value, /Expired.*can get a new one/, 'Next customer'],
+    [foreign.value, /Other café's code.*works only at/, 'Next customer'],
+    ['ZZZZZZ', /Not found.*Check each character/, 'Try again'],
   ]) {
     await typeCode(owner, value);
     await expect(dialog(owner).getByRole('alert')).toContainText(reason);
-    await button(owner, 'Next customer').click();
+    await button(owner, wayOn).click();
   }
   await expect(owner.getByLabel("Customer's code")).toHaveValue('ZZZZZZ');
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pageColumn } from '../navigation/layout';
 import { themedStyles, useTheme } from './themes/theme';
 
 /** Holds a screen's main actions under its scrolling content, clear of the home bar. */
@@ -21,11 +22,5 @@ const useStyles = themedStyles(({ colors, size, space }) => ({
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  content: {
-    width: '100%',
-    maxWidth: size.page,
-    alignSelf: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-  },
+  content: { ...pageColumn(size), gap: space.sm, paddingHorizontal: space.lg },
 }));

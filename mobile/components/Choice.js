@@ -8,7 +8,12 @@ export function Choice({ label, icon, isChosen, role = 'checkbox', ...rest }) {
   const styles = useStyles();
   const ink = isChosen ? 'onPrimary' : 'text';
   return (
-    <Touchable role={role} aria-checked={isChosen} style={[styles.chip, isChosen && styles.chosen]} {...rest}>
+    <Touchable
+      role={role}
+      aria-checked={isChosen}
+      style={[styles.chip, icon && styles.withIcon, isChosen && styles.chosen]}
+      {...rest}
+    >
       {icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant="small" weight="medium" color={ink} style={styles.label}>
         {label}
@@ -28,6 +33,7 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     borderRadius: radius.chip,
     backgroundColor: colors.fill,
   },
+  withIcon: { paddingLeft: space.sm + space.xxs, paddingRight: space.md },
   chosen: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));

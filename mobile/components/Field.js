@@ -2,12 +2,12 @@ import { TextInput, View } from 'react-native';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './themes/theme';
 
-/** A labelled pill input with its hint or its error beneath. */
-export function Field({ label, error, hint, style, inputStyle, ...input }) {
+/** A labelled pill input with its hint or its error beneath. `isCode` sets its characters large and apart. */
+export function Field({ label, error, hint, isCode = false, ...input }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Text variant="small" weight="medium">
         {label}
       </Text>
@@ -16,7 +16,7 @@ export function Field({ label, error, hint, style, inputStyle, ...input }) {
         aria-invalid={Boolean(error)}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
-        style={[styles.input, error && styles.invalid, inputStyle]}
+        style={[styles.input, isCode && styles.code, error && styles.invalid]}
         {...input}
       />
       <FieldNote error={error} hint={hint} />
@@ -33,7 +33,7 @@ export function FieldNote({ error, hint }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, inputType, radius, size, space }) => ({
+const useStyles = themedStyles(({ colors, fonts, inputType, radius, size, space }) => ({
   field: { gap: space.xs },
   input: {
     ...inputType,
@@ -45,6 +45,12 @@ const useStyles = themedStyles(({ colors, inputType, radius, size, space }) => (
     borderColor: colors.fill,
     backgroundColor: colors.fill,
     color: colors.text,
+  },
+  code: {
+    fontFamily: fonts.medium,
+    fontSize: inputType.fontSize * 1.25,
+    letterSpacing: space.xs,
+    textAlign: 'center',
   },
   invalid: { borderColor: colors.danger },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ageText } from '../config/format';
+import { MAX_HEADER_SCALE } from '../navigation/layout';
 import { selectNow } from '../redux/slices/clock.slice';
 import { selectIsOffline } from '../redux/slices/server.slice';
 import { Tag } from './Tag';
@@ -15,6 +16,7 @@ export function OfflineTag({ since, ...tag }) {
     <Tag
       tone="brand"
       icon="cloud-off-outline"
+      maxScale={MAX_HEADER_SCALE}
       label={age ? `${t('common.offline')} · ${age}` : t('common.offline')}
       {...tag}
     />

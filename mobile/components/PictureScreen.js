@@ -1,22 +1,43 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pageColumn } from '../navigation/layout';
 import { BackButton } from './BackButton';
 import { BottomBar } from './BottomBar';
+import { HeaderTitle } from './HeaderTitle';
 import { themedStyles } from './themes/theme';
 
 const PICTURE_HEIGHT = 220;
+/** Scrolled this far, the panel's words reach the buttons. */
+const COVERED_FROM = 130;
 
-/** A wide picture under an overlapping panel, with round buttons above and a bar below. */
-export function PictureScreen({ picture, actions, footer, children }) {
+/**
+ * A wide picture under an overlapping panel, with round buttons above and a bar below.
+ * Once the picture has scrolled away, the buttons stand on a header with the `title`.
+ */
+export function PictureScreen({ title, picture, actions, footer, children }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const [isCovered, setIsCovered] = useState(false);
   return (
     <View style={styles.screen}>
-      <View style={[styles.page, styles.buttons, { top }]}>
-        <BackButton />
-        <View style={styles.actions}>{actions}</View>
+      <View testID="picture-header" style={[styles.header, isCovered && styles.solid, { paddingTop: top }]}>
+        <View style={[styles.page, styles.buttons]}>
+          <BackButton />
+          {isCovered && (
+            <HeaderTitle aria-hidden numberOfLines={1}>
+              {title}
+            </HeaderTitle>
+          )}
+          <View style={styles.actions}>{actions}</View>
+        </View>
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+      <ScrollView
+        tabIndex={0}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsCovered(nativeEvent.contentOffset.y > COVERED_FROM)}
+        contentContainerStyle={styles.page}
+      >
         <View style={{ height: PICTURE_HEIGHT + top }}>{picture}</View>
         <View style={styles.panel}>{children}</View>
       </ScrollView>
@@ -27,13 +48,21 @@ export function PictureScreen({ picture, actions, footer, children }) {
 
 const useStyles = themedStyles(({ colors, radius, size, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  page: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  page: pageColumn(size),
+  header: { position: 'absolute', zIndex: 1, width: '100%', pointerEvents: 'box-none' },
+  solid: {
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
   buttons: {
-    position: 'absolute',
-    zIndex: 1,
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    padding: space.lg,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     pointerEvents: 'box-none',
   },
   actions: { flexDirection: 'row', gap: space.sm },

@@ -1,9 +1,10 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pageColumn } from '../navigation/layout';
 import { useTabBarClearance } from '../navigation/TabBar';
 import { BackButton } from './BackButton';
 import { BottomBar } from './BottomBar';
-import { Text } from './Text';
+import { HeaderTitle } from './HeaderTitle';
 import { themedStyles, useTheme } from './themes/theme';
 
 /**
@@ -20,9 +21,7 @@ export function Screen({ title, isTab = false, hasBack = !isTab, action, footer,
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.page, styles.header]}>
         {hasBack && <BackButton />}
-        <Text role="heading" variant={hasBack ? 'heading' : 'title'} style={styles.fill}>
-          {title}
-        </Text>
+        <HeaderTitle variant={hasBack ? 'heading' : 'title'}>{title}</HeaderTitle>
         {action}
       </View>
       {scrolls ? (
@@ -42,7 +41,7 @@ export function Screen({ title, isTab = false, hasBack = !isTab, action, footer,
 
 const useStyles = themedStyles(({ colors, size, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.lg },
+  page: { ...pageColumn(size), paddingHorizontal: space.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   content: { gap: space.lg, paddingTop: space.xs },
   fill: { flex: 1 },

@@ -1,17 +1,25 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { SECOND } from '../../rules/time.js';
 import { errorText } from '../config/errorText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './themes/theme';
 import { Touchable } from './Touchable';
 
+const TO_READ_MS = 4 * SECOND;
+const TO_TAP_MS = 8 * SECOND;
+
 /** `detail` is a second line; `onPress` makes it lead somewhere. */
 export function showMessage(message, { detail, icon = 'check-circle-outline', onPress } = {}) {
-  Toast.show({ type: 'message', text1: message, text2: detail, props: { icon, onPress } });
+  const visibilityTime = onPress ? TO_TAP_MS : TO_READ_MS;
+  Toast.show({ text1: message, text2: detail, visibilityTime, props: { icon, onPress } });
 }
 
 export const showError = (error) => showMessage(errorText(error), { icon: 'alert-circle-outline' });
+
+const LOOK = { variant: 'small', color: 'background', maxScale: 1.5 };
 
 function Message({ text1, text2, isVisible, props }) {
   const styles = useStyles();
@@ -23,9 +31,12 @@ function Message({ text1, text2, isVisible, props }) {
   return (
     <Touchable role="alert" onPress={press} style={styles.toast}>
       <Icon name={props.icon} color="background" />
-      <Text variant="small" weight="medium" color="background" style={styles.text}>
-        {text2 ? `${text1}\n${text2}` : text1}
-      </Text>
+      <View style={styles.text}>
+        <Text {...LOOK} weight="bold">
+          {text1}
+        </Text>
+        {text2 && <Text {...LOOK}>{text2}</Text>}
+      </View>
     </Touchable>
   );
 }

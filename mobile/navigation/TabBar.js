@@ -10,7 +10,7 @@ import { themedStyles, useTheme } from '../components/themes/theme';
 import { Touchable } from '../components/Touchable';
 import { SIDE_COLUMN_WIDTH, useIsWide } from './layout';
 
-const LINE_WIDTH = 56;
+const LINE_WIDTH = 44;
 // Three labels must share the bar, as in the phones' own tab bars.
 const MAX_LABEL_SCALE = 1.25;
 
@@ -33,7 +33,7 @@ function Tab({ options, isFocused, onPress }) {
     <Touchable
       role="tab"
       aria-selected={isFocused}
-      aria-label={options.title}
+      aria-label={options.tabBarAccessibilityLabel ?? options.title}
       onPress={onPress}
       style={styles.tab}
     >

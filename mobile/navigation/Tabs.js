@@ -21,7 +21,7 @@ export function Tabs() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(titleKey), tabBarIcon: icon, tabBarBadge: badges[name] }}
+          options={{ title: t(titleKey), tabBarIcon: icon, ...badges[name] }}
         />
       ))}
     </Tab.Navigator>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useLiveAccount } from '../hooks/useLiveAccount';
 import { usePushService } from '../hooks/usePushService';
@@ -36,8 +37,13 @@ export const customerScreens = [
   { name: 'MyCodes', path: 'app/codes', component: MyCodes },
 ];
 
-/** Counts to show on tabs, by the tab's name. */
-export const useTabBadges = () => ({ Profile: useSelector(selectOpenCodeCount) });
+/** The options that put a count on a tab, by the tab's name. */
+export function useTabBadges() {
+  const { t } = useTranslation();
+  const count = useSelector(selectOpenCodeCount);
+  if (count === 0) return {};
+  return { Profile: { tabBarBadge: count, tabBarAccessibilityLabel: t('profile.withOpenCodes', { count }) } };
+}
 
 /** What must run for as long as the app does. `navigation` is the container's ref. */
 export function useCustomerServices(navigation) {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { CafeDetails } from '../components/cafes/CafeDetails';
 import { DirectionsButton } from '../components/cafes/DirectionsButton';
@@ -14,6 +13,7 @@ import { walkIcon } from '../components/offers/WalkBadge';
 import { OfflineTag } from '../components/OfflineTag';
 import { PendingScreen } from '../components/PendingScreen';
 import { PictureScreen } from '../components/PictureScreen';
+import { Section } from '../components/Section';
 import { Tag } from '../components/Tag';
 import { Text } from '../components/Text';
 import { Wrap } from '../components/Wrap';
@@ -41,6 +41,7 @@ export function Cafe({ route }) {
 
   return (
     <PictureScreen
+      title={cafe.name}
       picture={<Picture size="large" photoUrl={cafe.photoUrl} category={offers[0]?.category} />}
       actions={<Heart cafe={cafe} />}
       footer={<DirectionsButton cafe={cafe} />}
@@ -53,12 +54,9 @@ export function Cafe({ route }) {
         <OfflineTag />
       </Wrap>
       {cafe.status === 'suspended' && <Notice tone="danger" message={t('cafe.suspended')} />}
-      <View>
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('cafe.deals')}
-        </Text>
+      <Section title={t('cafe.deals')}>
         <Deals {...page} />
-      </View>
+      </Section>
       <CafeDetails showsWeek cafe={cafe} />
       <DemoNotice />
     </PictureScreen>

@@ -5,18 +5,20 @@ import { BandScreen } from '../components/account/BandScreen';
 import { SignInInvitation } from '../components/account/SignInInvitation';
 import { Button } from '../components/Button';
 import { DirectionsButton } from '../components/cafes/DirectionsButton';
-import { ButtonPair } from '../components/codes/ButtonPair';
 import { CancelButton } from '../components/codes/CancelButton';
 import { ClosedCode } from '../components/codes/ClosedCode';
 import { selectCodeText } from '../components/codes/codeText';
 import { OpenCode } from '../components/codes/OpenCode';
+import { MapButton } from '../components/MapButton';
 import { OfflineTag } from '../components/OfflineTag';
 import { PendingScreen } from '../components/PendingScreen';
 import { Screen } from '../components/Screen';
+import { SideBySide } from '../components/SideBySide';
 import { Text } from '../components/Text';
 import { themedStyles } from '../components/themes/theme';
 import { moneyText } from '../config/format';
 import { useCodes } from '../hooks/useCodes';
+import { useHasLargeText } from '../navigation/layout';
 import { selectIsSignedIn } from '../redux/slices/session.slice';
 
 const NOT_FOUND = { key: 'not_found' };
@@ -45,20 +47,28 @@ function CodeCard({ code, navigation }) {
   const { t } = useTranslation();
   const text = useSelector((state) => selectCodeText(state, code), shallowEqual);
   const isOpen = text.status === 'open';
-  const toMap = () => navigation.popTo('Tabs', { screen: 'Map' });
+  // The till must not wait for a scroll past enlarged words.
+  const isCodeFirst = useHasLargeText();
+  const terms = <Terms code={code} isOpen={isOpen} />;
   const toOffer = () => navigation.popTo('Offer', { id: code.offerId });
 
   const footers = {
-    open: <ButtonPair lesser={<CancelButton code={code} />} main={<DirectionsButton cafe={code.cafe} />} />,
-    redeemed: <Button label={t('common.backToMap')} onPress={toMap} />,
+    open: (
+      <SideBySide favoursLast>
+        <CancelButton code={code} />
+        <DirectionsButton cafe={code.cafe} />
+      </SideBySide>
+    ),
+    redeemed: <MapButton label={t('common.backToMap')} />,
   };
   return (
     <BandScreen
       title={t(isOpen ? 'code.showAtTill' : 'code.title')}
       footer={footers[text.status] ?? <Button label={t('code.toOffer')} onPress={toOffer} />}
     >
-      <Terms code={code} isOpen={isOpen} />
+      {!isCodeFirst && terms}
       {isOpen ? <OpenCode code={code} /> : <ClosedCode value={code.value} {...text} />}
+      {isCodeFirst && terms}
     </BandScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { SignInInvitation } from '../components/account/SignInInvitation';
 import { EmptyState, FailedState } from '../components/EmptyState';
 import { FavouriteRow } from '../components/favourites/FavouriteRow';
+import { MapButton } from '../components/MapButton';
 import { OfferRowSkeleton } from '../components/offers/OfferRow';
 import { OfflineTag } from '../components/OfflineTag';
 import { Screen } from '../components/Screen';
@@ -17,7 +18,12 @@ function NoFavourites({ cafes, error, refetch }) {
   const isSignedIn = useSelector(selectIsSignedIn);
   const words = { icon: 'heart-outline', message: t('favourites.empty'), detail: t('favourites.why') };
   if (!isSignedIn) return <SignInInvitation {...words} />;
-  if (cafes) return <EmptyState {...words} />;
+  if (cafes)
+    return (
+      <EmptyState {...words}>
+        <MapButton />
+      </EmptyState>
+    );
   return error ? <FailedState error={error} onRetry={refetch} /> : <OfferRowSkeleton />;
 }
 

@@ -25,6 +25,7 @@ export function Offer({ route }) {
 
   return (
     <PictureScreen
+      title={offer.title}
       picture={<Picture size="large" photoUrl={cafe.photoUrl} category={offer.category} />}
       actions={
         <>

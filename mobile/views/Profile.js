@@ -1,34 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { AccountCard } from '../components/account/AccountCard';
 import { BusinessRows } from '../components/account/BusinessRows';
 import { LeavingRows } from '../components/account/LeavingRows';
 import { NotificationRow } from '../components/account/NotificationRow';
 import { SignInInvitation } from '../components/account/SignInInvitation';
 import { Button } from '../components/Button';
 import { CodeRow, NoCodes } from '../components/codes/CodeRow';
-import { IconRow } from '../components/IconRow';
 import { OfflineTag } from '../components/OfflineTag';
 import { Screen } from '../components/Screen';
-import { Text } from '../components/Text';
+import { Section } from '../components/Section';
 import { useCodes } from '../hooks/useCodes';
 import { selectOpenCodeCount } from '../redux/slices/codes.slice';
 import { selectUser } from '../redux/slices/session.slice';
 
 const RECENT_CODES = 4;
-
-function Section({ title, children }) {
-  return (
-    <View>
-      {title && (
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-      )}
-      {children}
-    </View>
-  );
-}
 
 function RecentCodes({ onSeeAll }) {
   const { t } = useTranslation();
@@ -53,7 +39,10 @@ export function Profile({ navigation }) {
   return (
     <Screen isTab title={t('profile.title')} action={<OfflineTag />}>
       {user ? (
-        <RecentCodes onSeeAll={() => navigation.navigate('MyCodes')} />
+        <>
+          <AccountCard user={user} />
+          <RecentCodes onSeeAll={() => navigation.navigate('MyCodes')} />
+        </>
       ) : (
         <SignInInvitation
           icon="account-circle-outline"
@@ -64,7 +53,6 @@ export function Profile({ navigation }) {
       )}
       {/* One place in the tree for guests and users, so that "Add your café" goes on after signing in. */}
       <Section title={user && t('profile.account')}>
-        {user && <IconRow icon="account-circle-outline" label={user.email ?? t('profile.noEmail')} />}
         {user && <NotificationRow />}
         <BusinessRows />
         {user && <LeavingRows />}

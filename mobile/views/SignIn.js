@@ -7,6 +7,7 @@ import { AddressStep, CodeStep } from '../components/account/EmailSignIn';
 import { ProviderButtons } from '../components/account/ProviderButtons';
 import { Button } from '../components/Button';
 import { PendingScreen } from '../components/PendingScreen';
+import { goToMap } from '../navigation/goToMap';
 import { useGoBack } from '../navigation/useGoBack';
 import { selectIsSignedIn } from '../redux/slices/session.slice';
 
@@ -22,7 +23,7 @@ export function SignIn({ navigation, route }) {
   useEffect(() => {
     if (!isSignedIn) return;
     if (returns) navigation.goBack();
-    else navigation.popTo('Tabs', { screen: 'Map' });
+    else goToMap(navigation);
   }, [navigation, isSignedIn, returns]);
 
   return (

@@ -6,6 +6,8 @@ import { cafeSchema } from './cafe.js';
 import { lineOfText } from './fields.js';
 import { PROBLEMS } from './problems.js';
 
+export const MAX_REASON_LENGTH = 300;
+
 const isTaxNumber = (digits) =>
   /^\d+$/.test(digits) && (validateVkn(digits).isValid || validateTckn(digits).isValid);
 
@@ -17,4 +19,4 @@ export const taxNumberField = z
 
 export const applicationSchema = z.object({ cafeDraft: cafeSchema, taxNumber: taxNumberField });
 
-export const rejectionSchema = z.object({ reason: lineOfText(300) });
+export const rejectionSchema = z.object({ reason: lineOfText(MAX_REASON_LENGTH) });

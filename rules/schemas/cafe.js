@@ -5,6 +5,8 @@ import { WEEKDAYS } from '../hours.js';
 import { latitudeField, lineOfText, longitudeField } from './fields.js';
 import { PROBLEMS } from './problems.js';
 
+export const MAX_NAME_LENGTH = 80;
+export const MAX_ADDRESS_LENGTH = 200;
 const MAX_SPANS_A_DAY = 4;
 
 const clockTimeField = z.string(PROBLEMS.clockTime).regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
@@ -27,8 +29,8 @@ export const phoneField = z
   });
 
 export const cafeSchema = z.object({
-  name: lineOfText(80),
-  address: lineOfText(200),
+  name: lineOfText(MAX_NAME_LENGTH),
+  address: lineOfText(MAX_ADDRESS_LENGTH),
   lat: latitudeField,
   lon: longitudeField,
   phone: phoneField,

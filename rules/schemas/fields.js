@@ -7,11 +7,13 @@ const UNSHOWABLE = /[\p{Cc}\p{Cs}]/u;
 // Later than this, a time has no four-digit year to be written back with.
 const LAST_TIME = Date.parse('9999-12-31T23:59:59.999Z');
 
+export const tidyLine = (text) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
 /** One line of a person's text, with its spacing tidied. */
 export const lineOfText = (maxLength) =>
   z
     .string(PROBLEMS.required)
-    .overwrite((text) => text.normalize('NFC').replace(/\s+/g, ' ').trim())
+    .overwrite(tidyLine)
     .min(1, PROBLEMS.required)
     .max(maxLength, PROBLEMS.tooLong)
     .refine((text) => !UNSHOWABLE.test(text), PROBLEMS.controlCharacters);

@@ -3,18 +3,20 @@ import { CATEGORIES, OFFER_TYPES } from '../offers.js';
 import { lineOfText, timeField } from './fields.js';
 import { PROBLEMS } from './problems.js';
 
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_GIFT_LENGTH = 80;
 const MAX_PRICE = 100_000_00;
 
 const priceField = z.int(PROBLEMS.price).positive().max(MAX_PRICE, PROBLEMS.priceTooHigh);
 
 /** Each field alone. Extend this, then pass it through `withOfferRules`. */
 export const offerFields = z.object({
-  title: lineOfText(60),
+  title: lineOfText(MAX_TITLE_LENGTH),
   category: z.enum(CATEGORIES),
   type: z.enum(OFFER_TYPES),
   originalPrice: priceField.nullish(),
   dealPrice: priceField.nullish(),
-  giftText: lineOfText(80).nullish(),
+  giftText: lineOfText(MAX_GIFT_LENGTH).nullish(),
   totalUses: z.int(PROBLEMS.totalUses).min(1).max(10_000),
   perUserLimit: z.int(PROBLEMS.perUserLimit).min(1).max(10),
   startsAt: timeField,

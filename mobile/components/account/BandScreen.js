@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pageColumn, useHasLargeText } from '../../navigation/layout';
 import { BackButton } from '../BackButton';
 import { BottomBar } from '../BottomBar';
-import { Text } from '../Text';
+import { HeaderTitle } from '../HeaderTitle';
 import { themedStyles, useTheme } from '../themes/theme';
 
 const BAND_HEIGHT = 200;
@@ -13,6 +14,7 @@ const BAND_CURVE = 56;
 /** A card over a curved yellow band. */
 export function BandScreen({ title, footer, children }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { space } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -21,9 +23,9 @@ export function BandScreen({ title, footer, children }) {
       <View style={[styles.band, { height: BAND_HEIGHT + top }]} />
       <View style={[styles.page, styles.header]}>
         <BackButton />
-        <Text role="heading" variant="heading" color="onPrimary" centred maxScale={1.5} style={styles.title}>
+        <HeaderTitle color="onPrimary" centred style={styles.title}>
           {title}
-        </Text>
+        </HeaderTitle>
       </View>
       <ScrollView
         tabIndex={0}
@@ -31,6 +33,7 @@ export function BandScreen({ title, footer, children }) {
         contentContainerStyle={[
           styles.page,
           styles.content,
+          hasLargeText && styles.roomy,
           { paddingBottom: space.xl + (footer ? 0 : bottom) },
         ]}
       >
@@ -51,11 +54,12 @@ const useStyles = themedStyles(({ colors, isDark, radius, shadow, size, space })
     borderBottomRightRadius: BAND_CURVE,
     backgroundColor: colors.brand,
   },
-  page: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  page: pageColumn(size),
   header: { flexDirection: 'row', alignItems: 'center', padding: space.lg },
   // The margin matches the button, so that the title is in the middle.
-  title: { flex: 1, marginRight: size.touch, paddingHorizontal: space.xs },
+  title: { marginRight: size.touch, paddingHorizontal: space.xs },
   content: { paddingTop: space.md, paddingHorizontal: space.xl },
+  roomy: { paddingHorizontal: space.sm },
   card: {
     gap: space.lg,
     padding: space.xl,

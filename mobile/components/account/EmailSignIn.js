@@ -83,6 +83,7 @@ export function CodeStep({ email, onBack }) {
     <>
       <Intro title={t('signIn.checkMail')} text={t('signIn.sent', { email: email.trim(), ...CODE_FACTS })} />
       <Field
+        isCode
         label={t('signIn.code')}
         value={code}
         onChangeText={setCode}

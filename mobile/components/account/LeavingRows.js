@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../config/errorText';
 import { useSignOutMutation } from '../../redux/api/auth';
 import { useDeleteAccountMutation, useMeQuery } from '../../redux/api/me';
-import { FieldNote } from '../Field';
 import { IconRow } from '../IconRow';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { Text } from '../Text';
@@ -23,11 +21,11 @@ function DeleteAccountDialog({ onClose }) {
       message={t('profile.deleteWarning')}
       confirmLabel={t('profile.deleteConfirm')}
       busy={isLoading}
+      error={error}
       onConfirm={confirm}
       onClose={onClose}
     >
       {cafe && <Text weight="medium">{t('profile.deleteCafeWarning', { cafe: cafe.name })}</Text>}
-      <FieldNote error={error && errorText(error)} />
     </ConfirmDialog>
   );
 }

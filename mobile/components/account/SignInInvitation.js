@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { themedStyles } from '../themes/theme';
 
 /** Stands in for what only an account has. Signing in comes back here, unless `onSignIn` leads elsewhere. */
 export function SignInInvitation({ onSignIn, ...emptyState }) {
@@ -10,13 +9,7 @@ export function SignInInvitation({ onSignIn, ...emptyState }) {
   const signInFirst = useSignInFirst();
   return (
     <EmptyState {...emptyState}>
-      <Button
-        label={t('signIn.title')}
-        onPress={onSignIn ?? (() => signInFirst())}
-        style={useStyles().button}
-      />
+      <Button label={t('signIn.title')} onPress={onSignIn ?? (() => signInFirst())} />
     </EmptyState>
   );
 }
-
-const useStyles = themedStyles(({ space }) => ({ button: { paddingHorizontal: space.xxl * 2 } }));

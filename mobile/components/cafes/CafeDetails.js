@@ -10,13 +10,18 @@ import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
 import { Wrap } from '../Wrap';
 
-function OpenNow({ cafe }) {
+/** Whether the café is open, and until when. `variant` sizes the text. */
+export function OpenNow({ cafe, variant }) {
   const hours = useSelector((state) => selectHoursOnArrival(state, cafe), shallowEqual);
   const [word, rest] = useSelector((state) => hoursWords(hours, selectNow(state)), shallowEqual);
   return (
-    <Text color={word ? 'text' : 'muted'}>
+    <Text variant={variant} color={word ? 'text' : 'muted'}>
       {word && (
-        <Text weight="bold" color={hours.state === 'closed' ? 'danger' : 'success'}>{`${word} `}</Text>
+        <Text
+          variant={variant}
+          weight="bold"
+          color={hours.state === 'closed' ? 'danger' : 'success'}
+        >{`${word} `}</Text>
       )}
       {rest}
     </Text>
@@ -31,14 +36,19 @@ function WeekHours({ hours }) {
     <View style={styles.week}>
       {WEEKDAYS.map((day) => {
         const look = day === today ? { weight: 'bold' } : { color: 'muted' };
+        const spans = hours[day]?.map((span) => span.join('–')) ?? [];
         return (
           <Wrap key={day} accessible style={styles.day}>
             <Text variant="small" {...look}>
               {t(`weekdays.${day}`)}
             </Text>
-            <Text variant="small" {...look}>
-              {hours[day]?.map((span) => span.join('–')).join(', ') || t('hours.closed')}
-            </Text>
+            <View style={styles.spans}>
+              {(spans.length > 0 ? spans : [t('hours.closed')]).map((text, index) => (
+                <Text key={index} variant="small" {...look}>
+                  {text}
+                </Text>
+              ))}
+            </View>
           </Wrap>
         );
       })}
@@ -68,6 +78,7 @@ export function CafeDetails({ cafe, showsWeek = false }) {
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  week: { marginTop: space.sm },
-  day: { justifyContent: 'space-between', rowGap: 0 },
+  week: { marginTop: space.sm, gap: space.xxs },
+  day: { justifyContent: 'space-between', alignItems: 'flex-start', rowGap: 0 },
+  spans: { flexGrow: 1, alignItems: 'flex-end' },
 }));

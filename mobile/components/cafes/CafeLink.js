@@ -25,11 +25,12 @@ export function CafeLink({ cafe, ...look }) {
 }
 
 const useStyles = themedStyles(({ size, space }) => ({
-  // The margin takes back the room that the touch target adds.
+  // The margin takes back the padding, which only enlarges the touch target.
   link: {
     minHeight: size.touch,
     maxWidth: '100%',
     marginVertical: -space.sm,
+    paddingVertical: space.sm + space.xxs,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../config/errorText';
 import { useCancelCodeMutation } from '../../redux/api/codes';
 import { Button } from '../Button';
-import { FieldNote } from '../Field';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 
 function CancelDialog({ code, onClose }) {
@@ -17,11 +15,10 @@ function CancelDialog({ code, onClose }) {
       confirmLabel={t('code.cancelConfirm')}
       keepLabel={t('code.keep')}
       busy={isLoading}
+      error={error}
       onConfirm={() => cancelCode(code.id)}
       onClose={onClose}
-    >
-      <FieldNote error={error && errorText(error)} />
-    </ConfirmDialog>
+    />
   );
 }
 

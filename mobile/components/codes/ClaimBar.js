@@ -13,8 +13,8 @@ import { Button } from '../Button';
 import { DirectionsButton } from '../cafes/DirectionsButton';
 import { Notice } from '../Notice';
 import { selectHoursOnArrival, selectUserMetresTo } from '../offers/offerText';
+import { SideBySide } from '../SideBySide';
 import { showError } from '../Toasts';
-import { ButtonPair } from './ButtonPair';
 import { selectCodeText, STATUS_LOOKS } from './codeText';
 
 const LIFETIME = { minutes: CODE_LIFETIME / MINUTE };
@@ -50,17 +50,15 @@ export function ClaimBar({ offer, cafe, myCode }) {
         <Notice {...STATUS_LOOKS[status]} message={t(`claim.${status}`, { when })} />
       )}
       {caution && isClaimable && !isHolding && <Notice icon="timer-alert-outline" message={caution} />}
-      <ButtonPair
-        lesser={<DirectionsButton kind="secondary" cafe={cafe} />}
-        main={
-          <Button
-            label={t('claim.getCode')}
-            busy={isLoading}
-            disabled={!isClaimable && !isHolding}
-            onPress={() => (isHolding ? openCode(code) : signInFirst(claimCode))}
-          />
-        }
-      />
+      <SideBySide favoursLast>
+        <DirectionsButton kind="secondary" cafe={cafe} />
+        <Button
+          label={t('claim.getCode')}
+          busy={isLoading}
+          disabled={!isClaimable && !isHolding}
+          onPress={() => (isHolding ? openCode(code) : signInFirst(claimCode))}
+        />
+      </SideBySide>
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { themedStyles, useTheme } from '../themes/theme';
-import { TONES } from '../themes/tones';
+import { themedStyles } from '../themes/theme';
+import { Verdict } from '../Verdict';
 import { STATUS_LOOKS } from './codeText';
 
 const VEIL_HEIGHT = 220;
@@ -12,20 +10,14 @@ const VEIL_HEIGHT = 220;
 export function ClosedCode({ value, status, label, when }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { tone, icon } = STATUS_LOOKS[status];
-  const { fill, ink } = TONES[tone];
   return (
     <>
-      <View accessible role="alert" style={[styles.veil, { backgroundColor: colors[fill] }]}>
-        <Icon name={icon} size={72} color={ink} />
-        <Text variant="title" color={ink} centred>
-          {label}
-        </Text>
-        <Text variant="small" color={ink} centred>
-          {t(`code.${status}`, { when })}
-        </Text>
-      </View>
+      <Verdict
+        {...STATUS_LOOKS[status]}
+        title={label}
+        detail={t(`code.${status}`, { when })}
+        style={styles.veil}
+      />
       <Text variant="title" color="muted" centred maxScale={1.25} style={styles.value}>
         {value}
       </Text>
@@ -33,14 +25,7 @@ export function ClosedCode({ value, status, label, when }) {
   );
 }
 
-const useStyles = themedStyles(({ radius, space }) => ({
-  veil: {
-    minHeight: VEIL_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    padding: space.lg,
-    borderRadius: radius.card,
-  },
+const useStyles = themedStyles(({ space }) => ({
+  veil: { minHeight: VEIL_HEIGHT },
   value: { letterSpacing: space.xs, textDecorationLine: 'line-through' },
 }));

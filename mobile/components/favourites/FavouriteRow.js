@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useHasLargeText } from '../../navigation/layout';
+import { OpenNow } from '../cafes/CafeDetails';
 import { Icon } from '../Icon';
 import { selectWalk } from '../offers/offerText';
-import { Picture } from '../offers/Picture';
+import { Thumbnail } from '../offers/Thumbnail';
 import { RoundButton } from '../RoundButton';
 import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
@@ -20,6 +22,8 @@ export function FavouriteRow({ cafe, onRemove }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
   const walk = useSelector((state) => selectWalk(state, cafe), shallowEqual);
+  const hasLargeText = useHasLargeText();
+  const isSuspended = cafe.status === 'suspended';
   // A browser ends a mouse drag with a click.
   const isSwiped = useRef(false);
 
@@ -38,16 +42,15 @@ export function FavouriteRow({ cafe, onRemove }) {
       childrenContainerStyle={styles.row}
     >
       <Touchable onPress={() => isSwiped.current || navigate('Cafe', { id: cafe.id })} style={styles.link}>
-        <View style={styles.picture}>
-          <Picture photoUrl={cafe.photoUrl} />
-        </View>
+        {!hasLargeText && <Thumbnail photoUrl={cafe.photoUrl} />}
         <View style={styles.words}>
           <Text weight="bold">{cafe.name}</Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {cafe.address}
           </Text>
-          <Text variant="caption" weight="medium" color={cafe.status === 'suspended' ? 'danger' : 'text'}>
-            {cafe.status === 'suspended' ? t('cafe.suspended') : walk?.sentence}
+          {cafe.hours && !isSuspended && <OpenNow variant="caption" cafe={cafe} />}
+          <Text variant="caption" weight="medium" color={isSuspended ? 'danger' : 'text'}>
+            {isSuspended ? t('cafe.suspended') : walk?.sentence}
           </Text>
         </View>
       </Touchable>
@@ -62,7 +65,7 @@ export function FavouriteRow({ cafe, onRemove }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, size, space }) => ({
+const useStyles = themedStyles(({ colors, space }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -71,7 +74,6 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     backgroundColor: colors.background,
   },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  picture: { width: size.picture, height: size.picture, borderRadius: radius.card, overflow: 'hidden' },
   words: { flex: 1 },
   underside: {
     width: SWIPE_WIDTH,

@@ -9,6 +9,7 @@ const toggled = (list, item) =>
 /** Chips for `options`: any number of them where `value` is a list, else one. */
 export function Choices({ options, labelOf, icons, value, onChange }) {
   const isList = Array.isArray(value);
+  const tickOf = (option) => (value.includes(option) ? 'check' : 'plus');
   return (
     <Wrap>
       {options.map((option) => (
@@ -16,7 +17,7 @@ export function Choices({ options, labelOf, icons, value, onChange }) {
           key={option}
           role={isList ? 'checkbox' : 'radio'}
           label={labelOf(option)}
-          icon={icons?.[option]}
+          icon={isList ? tickOf(option) : icons?.[option]}
           isChosen={isList ? value.includes(option) : value === option}
           onPress={() => onChange(isList ? toggled(value, option) : option)}
         />

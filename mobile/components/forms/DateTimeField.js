@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { fromWallClock, toWallClock } from '../../../rules/schemas/offerForm.js';
 import { FieldGroup } from './FieldGroup';
 import { Picker } from './Picker';
-import { SideBySide } from './SideBySide';
+import { SideBySide } from '../SideBySide';
 import { useFormField } from './useCheckedForm';
 
 /** A moment in Turkey's time, wherever the phone is. */
@@ -17,7 +17,7 @@ export function DateTimeField({ form, name, label, hint, alsoChecks }) {
   };
   return (
     <FieldGroup label={label} hint={hint} error={error}>
-      <SideBySide minWidth={140}>
+      <SideBySide>
         {['date', 'time'].map((mode) => (
           <Picker
             key={mode}

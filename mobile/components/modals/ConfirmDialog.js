@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
+import { FailureNotice } from '../FailureNotice';
 import { Text } from '../Text';
 import { Dialog } from './Dialog';
 
-/** Asks before something that is hard to undo. `kind` styles the confirming button. */
+/** Asks before something that is hard to undo. `kind` styles the confirming button, and `error` is its last failure. */
 export function ConfirmDialog({
   title,
   message,
@@ -11,6 +12,7 @@ export function ConfirmDialog({
   keepLabel,
   kind,
   busy,
+  error,
   onConfirm,
   onClose,
   children,
@@ -18,6 +20,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const footer = (
     <>
+      <FailureNotice error={error} />
       <Button kind={kind} label={confirmLabel} busy={busy} onPress={onConfirm} />
       <Button kind="secondary" label={keepLabel ?? t('common.notNow')} onPress={onClose} />
     </>

@@ -3,8 +3,8 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '../BottomBar';
+import { HeaderTitle } from '../HeaderTitle';
 import { RoundButton } from '../RoundButton';
-import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
 
 /** A panel at the foot of the screen, within a thumb's reach. Render it only while it is open. */
@@ -24,9 +24,7 @@ export function Dialog({ title, onClose, footer, children }) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.panel}>
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
+            <HeaderTitle numberOfLines={4}>{title}</HeaderTitle>
             <RoundButton flat icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -50,6 +48,5 @@ const useStyles = themedStyles(({ colors, radius, size, space }) => ({
     backgroundColor: colors.surface,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  title: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

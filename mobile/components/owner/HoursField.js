@@ -7,7 +7,7 @@ import { Button } from '../Button';
 import { Choices } from '../forms/ChoiceField';
 import { FieldGroup } from '../forms/FieldGroup';
 import { Picker } from '../forms/Picker';
-import { SideBySide } from '../forms/SideBySide';
+import { SideBySide } from '../SideBySide';
 import { useFormField } from '../forms/useCheckedForm';
 import { Text } from '../Text';
 import { Card } from './Card';

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES, OFFER_TYPES } from '../../../rules/offers.js';
+import { MAX_GIFT_LENGTH, MAX_TITLE_LENGTH } from '../../../rules/schemas/offer.js';
 import { ChoiceField } from '../forms/ChoiceField';
 import { DateTimeField } from '../forms/DateTimeField';
-import { SideBySide } from '../forms/SideBySide';
+import { SideBySide } from '../SideBySide';
 import { TextField } from '../forms/TextField';
 import { CATEGORY_ICONS } from '../offers/categoryIcons';
 
@@ -16,7 +17,11 @@ export function OfferFields({ form }) {
   const field = (name) => ({ form, name, label: t(`editor.${name}`) });
   return (
     <>
-      <TextField {...field('title')} placeholder={t('form.example', { text: t('editor.titleExample') })} />
+      <TextField
+        {...field('title')}
+        limit={MAX_TITLE_LENGTH}
+        placeholder={t('form.example', { text: t('editor.titleExample') })}
+      />
       <ChoiceField
         {...field('category')}
         options={CATEGORIES}
@@ -42,6 +47,7 @@ export function OfferFields({ form }) {
       {isGift && (
         <TextField
           {...field('giftText')}
+          limit={MAX_GIFT_LENGTH}
           placeholder={t('form.example', { text: t('editor.giftExample') })}
         />
       )}

@@ -13,7 +13,7 @@ export function Deal({ terms, isLarge }) {
   const label = terms.type === 'gift' ? t('offer.gift') : percentOffText(discountPercent(terms));
   return (
     <Price terms={terms} isLarge={isLarge}>
-      <Tag tone="success" label={label} />
+      <Tag label={label} />
     </Price>
   );
 }
@@ -23,7 +23,7 @@ export function RunDates({ offer: { startsAt, endsAt } }) {
     [startsAt, endsAt].map((time) => dateTimeText(time, selectNow(state))).join(' – '),
   );
   return (
-    <Text variant="small" color="muted">
+    <Text variant="caption" color="muted">
       {text}
     </Text>
   );

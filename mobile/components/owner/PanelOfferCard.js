@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { offerStatusAt } from '../../../rules/offers.js';
 import { toMillis } from '../../../rules/time.js';
+import { useHasLargeText } from '../../navigation/layout';
 import { selectNow } from '../../redux/slices/clock.slice';
 import { Button } from '../Button';
+import { Thumbnail } from '../offers/Thumbnail';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
@@ -33,18 +35,20 @@ export function PanelOfferCard({ offer, onAction }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const stage = useSelector((state) => stageOf(offer, selectNow(state)));
+  const hasLargeText = useHasLargeText();
   const { tone, actions } = STAGES[stage];
   return (
     <Card role="group" aria-label={offer.title} style={styles.card}>
       <View style={styles.heading}>
-        <Text weight="bold" style={styles.title}>
-          {offer.title}
-        </Text>
-        <Tag tone={tone} label={t(`panel.stages.${stage}`)} />
+        {!hasLargeText && <Thumbnail category={offer.category} />}
+        <View style={styles.words}>
+          <Text weight="bold">{offer.title}</Text>
+          <Deal terms={offer} />
+          <RunDates offer={offer} />
+        </View>
       </View>
-      <Deal terms={offer} />
-      <View>
-        <RunDates offer={offer} />
+      <Wrap>
+        <Tag tone={tone} label={t(`panel.stages.${stage}`)} />
         <Text variant="small" color="muted">
           {t('panel.usesSoFar', {
             left: offer.remainingUses,
@@ -52,7 +56,7 @@ export function PanelOfferCard({ offer, onAction }) {
             redeemed: offer.usesRedeemed,
           })}
         </Text>
-      </View>
+      </Wrap>
       <Wrap style={styles.actions}>
         {actions.map((action) => (
           <Button
@@ -70,8 +74,8 @@ export function PanelOfferCard({ offer, onAction }) {
 
 const useStyles = themedStyles(({ colors, size, space }) => ({
   card: { paddingBottom: 0 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  words: { flex: 1, gap: space.xxs },
   actions: { gap: 0, borderTopWidth: 1, borderTopColor: colors.line },
   action: { flexGrow: 1, minWidth: size.touch, paddingHorizontal: space.xs },
 }));

@@ -7,7 +7,7 @@ import { pickPhoto } from '../../services/photoPicker';
 import { Button } from '../Button';
 import { FieldGroup } from '../forms/FieldGroup';
 import { problemText } from '../forms/problemText';
-import { SideBySide } from '../forms/SideBySide';
+import { SideBySide } from '../SideBySide';
 import { useFormField } from '../forms/useCheckedForm';
 import { CafePhoto } from './CafePhoto';
 

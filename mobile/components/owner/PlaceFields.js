@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { MAX_ADDRESS_LENGTH } from '../../../rules/schemas/cafe.js';
 import { placesApi } from '../../redux/api/places';
 import { selectOrigin } from '../../redux/slices/location.slice';
 import { FieldGroup } from '../forms/FieldGroup';
@@ -74,6 +75,7 @@ export function PlaceFields({ form }) {
       <TextField
         form={form}
         name="cafeDraft.address"
+        limit={MAX_ADDRESS_LENGTH}
         label={t('application.address')}
         hint={t('application.addressHint')}
       />

@@ -1,37 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { moneyText } from '../../config/format';
 import { STORE_ANSWERS } from '../../services/BillingService';
 import { Button } from '../Button';
 import { FailedState } from '../EmptyState';
 import { Choices } from '../forms/ChoiceField';
-import { FailureNotice } from '../forms/FailureNotice';
+import { FailureNotice } from '../FailureNotice';
 import { FieldGroup } from '../forms/FieldGroup';
-import { IconRow } from '../IconRow';
 import { Notice } from '../Notice';
 import { Skeleton } from '../Skeleton';
-import { Text } from '../Text';
 import { themedStyles } from '../themes/theme';
 import { showMessage } from '../Toasts';
+import { PriceCard } from './PriceCard';
 import { usePlanOffer } from './usePlanOffer';
-
-const BENEFITS = { map: 'map-marker-radius-outline', followers: 'bell-outline', reports: 'chart-bar' };
-
-function PriceCard({ plan }) {
-  const { t } = useTranslation();
-  return (
-    <View accessible style={useStyles().card}>
-      <Text variant="heading" color="onPrimary" centred>
-        {t('plan.name')}
-      </Text>
-      <Text variant="display" color="onPrimary">
-        {moneyText(plan.price)}
-      </Text>
-      <Text color="onPrimary">{t('plan.period', { count: plan.days })}</Text>
-    </View>
-  );
-}
 
 function HowToGetPlan({ supportEmail: email }) {
   const { t } = useTranslation();
@@ -64,11 +45,6 @@ export function PlanOffer() {
   return (
     <>
       <PriceCard plan={plan} />
-      <View>
-        {Object.entries(BENEFITS).map(([name, icon]) => (
-          <IconRow key={name} icon={icon} label={t(`plan.benefits.${name}`)} />
-        ))}
-      </View>
       <View style={styles.actions}>
         <FailureNotice error={failure} />
         {plan.acceptsLocalPurchases ? (
@@ -92,12 +68,4 @@ export function PlanOffer() {
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
-  card: {
-    alignItems: 'center',
-    padding: space.lg,
-    borderRadius: radius.panel,
-    backgroundColor: colors.brand,
-  },
-  actions: { gap: space.sm },
-}));
+const useStyles = themedStyles(({ space }) => ({ actions: { gap: space.sm } }));

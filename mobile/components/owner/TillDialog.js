@@ -5,39 +5,22 @@ import { errorText } from '../../config/errorText';
 import { ageText, dateTimeText, moneyText } from '../../config/format';
 import { selectNow } from '../../redux/slices/clock.slice';
 import { Button } from '../Button';
-import { FailureNotice } from '../forms/FailureNotice';
-import { Icon } from '../Icon';
+import { FailureNotice } from '../FailureNotice';
 import { Dialog } from '../modals/Dialog';
 import { Text } from '../Text';
-import { themedStyles, useTheme } from '../themes/theme';
-import { TONES } from '../themes/tones';
+import { themedStyles } from '../themes/theme';
+import { Verdict } from '../Verdict';
 
-/** Large and coloured, to be read from arm's length. */
-function Verdict({ tone, icon, title, detail }) {
-  const { fill, ink } = TONES[tone];
-  const backgroundColor = useTheme().colors[fill];
-  return (
-    <View role="alert" accessible style={[useStyles().verdict, { backgroundColor }]}>
-      <Icon name={icon} size={64} color={ink} />
-      <Text variant="title" color={ink} centred>
-        {title}
-      </Text>
-      {detail && (
-        <Text color={ink} centred>
-          {detail}
-        </Text>
-      )}
-    </View>
-  );
-}
+const ADVISED_REFUSALS = ['expired', 'other_cafe', 'not_found'];
 
 function Refused({ error }) {
   const { t } = useTranslation();
   const now = useSelector(selectNow);
-  const { redeemedAt } = error;
-  const detail =
+  const { key, redeemedAt } = error;
+  const advice = ADVISED_REFUSALS.includes(key) && t(`scan.advice.${key}`);
+  const usedAt =
     redeemedAt && t('scan.usedAt', { when: dateTimeText(redeemedAt, now), age: ageText(redeemedAt, now) });
-  return <Verdict tone="danger" icon="close-circle" title={errorText(error)} detail={detail} />;
+  return <Verdict tone="danger" icon="close-circle" title={errorText(error)} detail={usedAt ?? advice} />;
 }
 
 /** The terms are the code's own: those that the customer saw when they took it. */
@@ -49,7 +32,7 @@ function WhatToCharge({ code }) {
       <Text variant="heading" centred>
         {code.title}
       </Text>
-      <Text variant={isGift ? 'title' : 'display'} color="accent" centred>
+      <Text variant={isGift ? 'title' : 'display'} color="accent" maxScale={1.5} centred>
         {isGift ? code.giftText : t('scan.charge', { price: moneyText(code.dealPrice) })}
       </Text>
       <Text color="muted" centred>
@@ -76,7 +59,7 @@ function Actions({ till: { step, error, value, check, redeem }, onNext }) {
     );
   }
   if (error?.isUnreachable) return <Button label={t('common.retry')} onPress={() => check(value)} />;
-  return <Button label={t('scan.next')} onPress={onNext} />;
+  return <Button label={t(error?.key === 'not_found' ? 'common.retry' : 'scan.next')} onPress={onNext} />;
 }
 
 export function TillDialog({ till, onNext }) {
@@ -95,7 +78,6 @@ export function TillDialog({ till, onNext }) {
   );
 }
 
-const useStyles = themedStyles(({ radius, space }) => ({
-  verdict: { alignItems: 'center', padding: space.lg, borderRadius: radius.panel },
+const useStyles = themedStyles(({ space }) => ({
   terms: { gap: space.xs, paddingVertical: space.sm },
 }));

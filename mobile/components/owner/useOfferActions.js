@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStepOfferMutation } from '../../redux/api/panel';
-import { FailureNotice } from '../forms/FailureNotice';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { showError } from '../Toasts';
 import { PublishDialog } from './PublishDialog';
@@ -14,7 +13,7 @@ function ConfirmStep({ step, offer, onClose }) {
     const outcome = await stepOffer({ id: offer.id, step });
     if (!outcome.error) onClose();
   };
-  const shared = { busy: isLoading, onConfirm, onClose, children: <FailureNotice error={error} /> };
+  const shared = { busy: isLoading, error, onConfirm, onClose };
   if (step === 'publish') return <PublishDialog offer={offer} {...shared} />;
   return (
     <ConfirmDialog

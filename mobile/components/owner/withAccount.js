@@ -5,6 +5,7 @@ import { useMeQuery } from '../../redux/api/me';
 import { selectIsSignedIn } from '../../redux/slices/session.slice';
 import { SignInInvitation } from '../account/SignInInvitation';
 import { EmptyState } from '../EmptyState';
+import { MapButton } from '../MapButton';
 import { PendingScreen } from '../PendingScreen';
 import { Screen } from '../Screen';
 
@@ -22,7 +23,9 @@ export function withAccount(View, { titleKey, isAllowed = () => true }) {
     return (
       <Screen title={t(titleKey)}>
         {isSignedIn ? (
-          <EmptyState icon="lock-outline" message={t('refusals.forbidden')} />
+          <EmptyState icon="lock-outline" message={t('refusals.forbidden')}>
+            <MapButton />
+          </EmptyState>
         ) : (
           <SignInInvitation icon="storefront-outline" message={t('refusals.signed_out')} />
         )}

@@ -1,55 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { ApplicationCard } from '../../components/admin/ApplicationCard';
 import { EmptyState } from '../../components/EmptyState';
-import { IconRow } from '../../components/IconRow';
 import { OfflineTag } from '../../components/OfflineTag';
+import { CardList } from '../../components/owner/CardList';
 import { isAdmin, withAccount } from '../../components/owner/withAccount';
-import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { ageText } from '../../config/format';
 import { useRefreshing } from '../../hooks/useRefreshing';
 import { usePendingApplicationsQuery } from '../../redux/api/applications';
-import { selectNow } from '../../redux/slices/clock.slice';
-
-function ApplicationRow({ application: { cafeDraft, createdAt, taxNumberInUse }, onPress }) {
-  const { t } = useTranslation();
-  const age = useSelector((state) => ageText(createdAt, selectNow(state)));
-  return (
-    <IconRow
-      icon="storefront-outline"
-      label={cafeDraft.name}
-      detail={`${cafeDraft.address} · ${age}`}
-      onPress={onPress}
-    >
-      {taxNumberInUse && (
-        <Text variant="small" weight="medium" color="danger">
-          {t('review.taxNumberInUse')}
-        </Text>
-      )}
-    </IconRow>
-  );
-}
 
 function Queue({ navigation }) {
   const { t } = useTranslation();
-  const { data: applications, error, refetch } = usePendingApplicationsQuery(undefined, useRefreshing());
-  if (!applications) return <PendingScreen title={t('review.title')} error={error} onRetry={refetch} />;
+  const query = usePendingApplicationsQuery(undefined, useRefreshing());
   return (
-    <Screen title={t('review.title')} action={<OfflineTag />}>
-      {applications.length === 0 && (
-        <EmptyState icon="check-all" message={t('review.none')} detail={t('review.noneDetail')} />
-      )}
-      <View>
-        {applications.map((application) => (
-          <ApplicationRow
-            key={application.id}
-            application={application}
-            onPress={() => navigation.navigate('ReviewApplication', { id: application.id })}
+    <Screen scrolls={false} title={t('review.title')} action={<OfflineTag />}>
+      <CardList
+        query={query}
+        empty={<EmptyState icon="check-all" message={t('review.none')} detail={t('review.noneDetail')} />}
+        renderItem={({ item }) => (
+          <ApplicationCard
+            application={item}
+            onOpen={() => navigation.navigate('ReviewApplication', { id: item.id })}
           />
-        ))}
-      </View>
+        )}
+      />
     </Screen>
   );
 }

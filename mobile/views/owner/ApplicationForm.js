@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applicationSchema } from '../../../rules/schemas/application.js';
+import { MAX_NAME_LENGTH } from '../../../rules/schemas/cafe.js';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
@@ -60,7 +61,13 @@ export function ApplicationForm({ rejected }) {
       ) : (
         <Text color="muted">{t('application.intro')}</Text>
       )}
-      <TextField form={form} name="cafeDraft.name" label={t('application.name')} autoCapitalize="words" />
+      <TextField
+        form={form}
+        name="cafeDraft.name"
+        limit={MAX_NAME_LENGTH}
+        label={t('application.name')}
+        autoCapitalize="words"
+      />
       <PlaceFields form={form} />
       <TextField
         form={form}

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { blankOffer, nextRunOf, offerFormSchema, toOfferForm } from '../../../rules/schemas/offerForm.js';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { SideBySide } from '../../components/forms/SideBySide';
+import { SideBySide } from '../../components/SideBySide';
 import { useCheckedForm } from '../../components/forms/useCheckedForm';
 import { Notice } from '../../components/Notice';
 import { OfferFields } from '../../components/owner/OfferFields';

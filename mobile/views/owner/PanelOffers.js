@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { OfflineTag } from '../../components/OfflineTag';
-import { PanelList } from '../../components/owner/PanelList';
+import { CardList } from '../../components/owner/CardList';
 import { PanelOfferCard } from '../../components/owner/PanelOfferCard';
 import { useOfferActions } from '../../components/owner/useOfferActions';
 import { RoundButton } from '../../components/RoundButton';
@@ -46,13 +46,12 @@ export function PanelOffers({ cafe, subscription, navigation }) {
         />
       }
     >
-      <PanelList
+      <CardList
         query={query}
         header={header}
         empty={
           <EmptyState icon="tag-outline" message={t('panel.noOffers')} detail={t('panel.noOffersDetail')} />
         }
-        keyExtractor={(offer) => offer.id}
         renderItem={({ item }) => <PanelOfferCard offer={item} onAction={onAction} />}
       />
       {dialog}

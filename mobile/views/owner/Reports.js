@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineTag } from '../../components/OfflineTag';
-import { PanelList } from '../../components/owner/PanelList';
-import { DaysDialog, ReportCard } from '../../components/owner/ReportCard';
+import { CardList } from '../../components/owner/CardList';
+import { DaysDialog } from '../../components/owner/DaysDialog';
+import { ReportCard } from '../../components/owner/ReportCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useRefreshing } from '../../hooks/useRefreshing';
@@ -17,7 +18,7 @@ export function Reports() {
   const [opened, setOpened] = useState(null);
   return (
     <Screen isTab hasBack scrolls={false} title={t('reports.title')} action={<OfflineTag />}>
-      <PanelList
+      <CardList
         query={query}
         header={
           <Text variant="small" color="muted">

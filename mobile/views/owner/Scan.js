@@ -30,8 +30,9 @@ export function Scan() {
     <Screen isTab hasBack title={t('scan.title')} action={<OfflineTag />}>
       <QrCamera onQr={till.sawQr} />
       <Field
+        isCode
         label={t('scan.typeCode')}
-        placeholder={t('form.example', { text: 'K7M4QX' })}
+        hint={t('scan.typeCodeHint')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

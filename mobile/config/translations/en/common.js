@@ -9,6 +9,8 @@ export const common = {
   loading: 'Loading',
   crashed: 'This screen ran into a problem',
   backToMap: 'Back to the map',
+  findDeals: 'Find deals',
+  notFoundDetail: 'The link may be old, or cut short.',
   directions: 'Directions',
   directionsFailed: 'No maps app could be opened',
   demo: 'Demo data',

@@ -48,14 +48,15 @@ export const code = {
   cancelConfirm: 'Cancel the code',
   keep: 'Keep it',
   toOffer: 'See the deal',
-  none: 'No codes yet. Pick a deal on the map and tap Get code.',
+  none: 'No codes yet',
+  noneDetail: 'Pick a deal on the map and tap Get code.',
   signInToSee: 'Sign in to see your codes',
 };
 
 export const favourites = {
   title: 'Favourites',
   empty: 'Tap the heart on a café to follow it.',
-  why: 'You will hear when it opens a new deal.',
+  why: 'We will tell you when it has a new deal.',
   follow: 'Follow {{cafe}}',
   unfollow: 'Unfollow {{cafe}}',
   removed: '{{cafe}} removed',
@@ -66,11 +67,14 @@ export const pushes = { newDeal: 'New deal at {{cafe}}', channel: 'New deals' };
 
 export const profile = {
   title: 'Profile',
+  withOpenCodes_one: 'Profile, {{count}} open code',
+  withOpenCodes_other: 'Profile, {{count}} open codes',
+  signedIn: 'Signed in',
   guest: 'You are browsing as a guest',
   myCodes: 'My codes',
   allCodes: 'See all codes',
   account: 'Account',
-  noEmail: 'Signed in without an e-mail address',
+  noEmail: 'No e-mail address',
   notifications: 'Notifications',
   notificationsDetail: 'New deals at cafés that you follow',
   notificationsBlocked: "Your phone is blocking this app's notifications.",

@@ -21,6 +21,7 @@ export const shortWeekdays = {
 export const form = {
   save: 'Save changes',
   saved: 'Saved',
+  tooLong: 'Use at most {{limit}} characters. This has {{length}}.',
   example: 'e.g. {{text}}',
   dateOf: '{{label}}, date',
   timeOf: '{{label}}, time',
@@ -75,12 +76,14 @@ export const cafeForm = {
 export const review = {
   title: 'Applications',
   none: 'No applications are waiting',
-  noneDetail: 'New ones appear here by themselves.',
+  noneDetail: 'New ones appear here as they come in.',
   application: 'Application',
   applicant: 'Applicant',
   taxNumberInUse: 'Tax number already in use',
   taxNumberInUseDetail: "This tax number is already in use, by another person's café or application.",
   approve: 'Approve',
+  approveTitle: 'Approve {{cafe}}?',
+  approveMessage: 'Its owner can then get a plan and publish offers.',
   approved: '{{cafe}} is approved',
   reject: 'Reject',
   rejected: '{{cafe}} is rejected',
@@ -91,7 +94,7 @@ export const review = {
 
 export const plan = {
   title: 'Get your plan',
-  approved: '{{cafe}} is approved. A plan opens your Panel.',
+  approved: '{{cafe}} is approved. Get a plan to start publishing offers.',
   name: 'Monthly plan',
   period: 'for {{count}} days',
   benefits: {
@@ -162,7 +165,7 @@ export const editor = {
   perUserLimit: 'Uses per customer',
   startsAt: 'Starts',
   endsAt: 'Ends',
-  turkeyTime: "Times are Turkey's.",
+  turkeyTime: "Dates and times are in Turkey's time.",
   saveDraft: 'Save draft',
   saveTitle: 'Save these terms?',
   published: 'Published',
@@ -177,6 +180,7 @@ export const scan = {
   turnOn: 'Turn on',
   allowInSettings: "Allow the camera in your browser's or phone's settings",
   typeCode: "Customer's code",
+  typeCodeHint: 'The 6 characters under their QR code.',
   check: 'Check code',
   code: 'Code',
   codeTitle: 'Code {{value}}',
@@ -186,12 +190,17 @@ export const scan = {
   redeem: 'Redeem',
   redeemed: 'Redeemed',
   usedAt: 'Redeemed {{when}} ({{age}})',
+  advice: {
+    expired: 'It ran out or was cancelled. The customer can get a new one in the app.',
+    other_cafe: 'It works only at the café that made the offer.',
+    not_found: 'Check each character. A code has 6, and never 0, O, 1 or I.',
+  },
   next: 'Next customer',
 };
 
 export const reports = {
   title: 'Reports',
-  intro: 'Figures cover the whole of each offer, and charts the last 30 days.',
+  intro: 'Totals cover each offer from its start. Charts show the last 30 days.',
   none: 'Nothing to report yet',
   noneDetail: 'Each offer that you publish gets its figures here.',
   claimed: 'Claimed',
@@ -202,6 +211,7 @@ export const reports = {
   peak: 'Best day: {{peak}}',
   today: 'Today',
   summary: 'Last 30 days: {{claimed}} claimed, {{redeemed}} redeemed, {{peak}} on the best day',
+  quiet: 'No codes were taken in the last 30 days.',
   dayByDay: 'Day by day',
   day: '{{claimed}} claimed · {{redeemed}} redeemed',
   done: 'Done',

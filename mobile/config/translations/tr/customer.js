@@ -39,8 +39,8 @@ export const signIn = {
 export const claim = {
   getCode: 'Kod al',
   closed: 'Kafe şu anda kapalı, kod ise yalnızca {{minutes}} dakika geçerli.',
-  tooFar: 'Yürüyüş, kodun süresinden ({{minutes}} dakika) uzun. Kodunu yaklaşınca al.',
-  open: 'Açık bir kodun var (bitiş {{when}})',
+  tooFar: 'Kod {{minutes}} dakika geçerli, yürüyüş ise daha uzun sürer. Kodunu yaklaşınca al.',
+  open: 'Geçerli bir kodun var (bitiş {{when}})',
   redeemed: 'Son kodun kullanıldı ({{when}})',
   expired: 'Son kodunun süresi doldu ({{when}})',
 };
@@ -56,7 +56,7 @@ export const code = {
   title: 'Kodun',
   showAtTill: 'Bunu kasada göster',
   pay: 'ödenecek ',
-  qr: 'Kodunun karekodu',
+  qr: 'QR kodun',
   copy: 'Kodu kopyala',
   copied: 'Kod kopyalandı',
   left: 'kaldı',
@@ -70,17 +70,18 @@ export const code = {
   cancelConfirm: 'Kodu iptal et',
   keep: 'Kalsın',
   toOffer: 'Fırsatı gör',
-  none: 'Henüz kodun yok. Haritadan bir fırsat seç ve “Kod al”a dokun.',
+  none: 'Henüz kodun yok',
+  noneDetail: 'Haritadan bir fırsat seç ve “Kod al”a dokun.',
   signInToSee: 'Kodlarını görmek için giriş yap',
 };
 
 export const favourites = {
   title: 'Favoriler',
   empty: 'Bir kafeyi takip etmek için kalbe dokun.',
-  why: 'Yeni bir fırsat açtığında haberin olur.',
+  why: 'Yeni bir fırsat yayınladığında haber veririz.',
   follow: 'Takip et: {{cafe}}',
   unfollow: 'Takibi bırak: {{cafe}}',
-  removed: '{{cafe}} çıkarıldı',
+  removed: '{{cafe}} favorilerden çıkarıldı',
   undo: 'Geri almak için dokun',
 };
 
@@ -88,18 +89,20 @@ export const pushes = { newDeal: '{{cafe}}: yeni fırsat', channel: 'Yeni fırsa
 
 export const profile = {
   title: 'Profil',
+  withOpenCodes: 'Profil, {{count}} geçerli kod',
+  signedIn: 'Giriş yapıldı',
   guest: 'Misafir olarak geziniyorsun',
   myCodes: 'Kodlarım',
   allCodes: 'Tüm kodları gör',
   account: 'Hesap',
-  noEmail: 'E-posta adresi olmadan giriş yapıldı',
+  noEmail: 'E-posta adresi yok',
   notifications: 'Bildirimler',
   notificationsDetail: 'Takip ettiğin kafelerin yeni fırsatları',
   notificationsBlocked: 'Telefonun bu uygulamanın bildirimlerini engelliyor.',
   settings: 'Ayarlar',
   addCafe: 'Kafeni ekle',
   addCafeDetail: 'Mahallendeki müşterilere ulaş',
-  application: 'Kafe başvurun',
+  application: 'Kafe başvurusu',
   pending: 'İnceleniyor',
   rejected: 'Onaylanmadı',
   panel: 'İşletme paneli',

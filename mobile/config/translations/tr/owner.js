@@ -18,7 +18,7 @@ export const refusals = {
 
 export const problems = {
   required: 'Bu alan zorunlu',
-  tooLong: 'Bu çok uzun',
+  tooLong: 'Bu metin çok uzun',
   controlCharacters: 'Gösterilemeyen karakterler içeriyor',
   email: 'ad@example.com gibi bir e-posta adresi gir',
   id: 'En fazla 64 harf, rakam, tire ve alt çizgi kullan',
@@ -57,18 +57,19 @@ export const shortWeekdays = {
 export const form = {
   save: 'Değişiklikleri kaydet',
   saved: 'Kaydedildi',
+  tooLong: 'En fazla {{limit}} karakter kullan. Şu an {{length}} karakter.',
   example: 'ör. {{text}}',
   dateOf: '{{label}}, tarih',
   timeOf: '{{label}}, saat',
   discardTitle: 'Kaydetmeden çıkılsın mı?',
   discardMessage: 'Burada yaptığın değişiklikler kaybolacak.',
-  discard: 'Değişiklikleri sil',
+  discard: 'Kaydetmeden çık',
   keepEditing: 'Düzenlemeye devam et',
 };
 
 export const application = {
   title: 'Kafeni ekle',
-  intro: 'Bize kafeni anlat. Onaylandığında mahallene fırsatlar yayınlayabilirsin.',
+  intro: 'Bize kafeni anlat. Onaylanınca fırsatlarını mahallendeki müşterilere duyurabilirsin.',
   name: 'Kafenin adı',
   search: 'Sokağını ara',
   nothingFound: 'Sokak bulunamadı. Konumu aşağıdaki haritada elle işaretle.',
@@ -83,8 +84,8 @@ export const application = {
   taxNumberHint: '10 haneli VKN veya 11 haneli T.C. kimlik numaran. Yalnızca inceleyenler görür.',
   send: 'Başvuruyu gönder',
   applyAgain: 'Yeniden başvur',
-  statusTitle: 'Başvurun',
-  pending: 'İnceleme bekliyor. Sonucu burada göreceksin.',
+  statusTitle: 'Başvuru durumu',
+  pending: 'Başvurun inceleniyor. Sonucu burada göreceksin.',
   rejected: 'Başvurun reddedildi: {{reason}}',
 };
 
@@ -117,6 +118,8 @@ export const review = {
   taxNumberInUse: 'Vergi numarası zaten kullanılıyor',
   taxNumberInUseDetail: 'Bu vergi numarası başka birinin kafesinde veya başvurusunda kullanılıyor.',
   approve: 'Onayla',
+  approveTitle: '{{cafe}} onaylansın mı?',
+  approveMessage: 'Onaydan sonra sahibi abone olup fırsat yayınlayabilir.',
   approved: '{{cafe}} onaylandı',
   reject: 'Reddet',
   rejected: '{{cafe}} reddedildi',
@@ -127,9 +130,9 @@ export const review = {
 
 export const plan = {
   title: 'Aboneliğini başlat',
-  approved: '{{cafe}} onaylandı. Panelin abonelikle açılır.',
+  approved: '{{cafe}} onaylandı. Fırsat yayınlamak için aboneliğini başlat.',
   name: 'Aylık abonelik',
-  period: '{{count}} gün için',
+  period: '/ {{count}} gün',
   benefits: {
     map: 'Fırsatların haritada, yürüme mesafesindeki herkese görünür',
     followers: 'Takipçilerin her yeni fırsattan haberdar olur',
@@ -150,12 +153,12 @@ export const panel = {
   planEnds: 'Abonelik bitişi: {{when}}',
   locked: 'Panel kilitli',
   lockedMessage:
-    'Aboneliğin bitti ({{when}}) ve fırsatların duraklatıldı. Yeniledikten sonra sürdürebilirsin. Kod okutma hâlâ çalışır.',
+    'Aboneliğin bitti ({{when}}) ve fırsatların duraklatıldı. Aboneliğini yenileyince onları sürdürebilirsin. Kod okutma hâlâ çalışır.',
   suspended: 'Kafen askıya alındığı için müşteriler fırsatlarını göremiyor.',
   noOffers: 'Henüz fırsat yok',
-  noOffersDetail: 'Bir tane yayınla, hemen haritada görünsün.',
+  noOffersDetail: 'İlk fırsatını yayınla, hemen haritada görünsün.',
   uses: 'Kullanım: toplam {{total}}, kişi başı {{each}}',
-  usesSoFar: '{{left}} / {{total}} kaldı · {{redeemed}} kullanıldı',
+  usesSoFar: '{{total}} haktan {{left}} kaldı · {{redeemed}} kullanıldı',
   stages: {
     draft: 'Taslak',
     scheduled: 'Planlandı',
@@ -197,21 +200,22 @@ export const editor = {
   perUserLimit: 'Kişi başı kullanım',
   startsAt: 'Başlangıç',
   endsAt: 'Bitiş',
-  turkeyTime: 'Saatler Türkiye saatidir.',
-  saveDraft: 'Taslak kaydet',
+  turkeyTime: 'Tarih ve saatler Türkiye saatine göredir.',
+  saveDraft: 'Taslağı kaydet',
   saveTitle: 'Bu koşullar kaydedilsin mi?',
   published: 'Yayınlandı',
   codesKeepTerms: 'Müşterilerin elindeki kodların fiyatı değişmez.',
 };
 
 export const scan = {
-  title: 'Okut',
+  title: 'Kod okut',
   camera: 'Kamera. Müşterinin QR koduna doğru tut.',
   cameraOff: 'Kamera kapalı, kodu yazarak gir.',
   cameraFailed: 'Kamera açılamadı, kodu yazarak gir.',
   turnOn: 'Aç',
   allowInSettings: 'Tarayıcının veya telefonunun ayarlarından kameraya izin ver',
   typeCode: 'Müşterinin kodu',
+  typeCodeHint: 'QR kodun altındaki 6 karakter.',
   check: 'Kodu kontrol et',
   code: 'Kod',
   codeTitle: 'Kod {{value}}',
@@ -221,12 +225,17 @@ export const scan = {
   redeem: 'Kodu kullan',
   redeemed: 'Kullanıldı',
   usedAt: 'Kullanım: {{when}} ({{age}})',
+  advice: {
+    expired: 'Süresi bitmiş ya da iptal edilmiş. Müşteri uygulamadan yeni kod alabilir.',
+    other_cafe: 'Yalnızca fırsatı sunan kafede geçer.',
+    not_found: 'Karakterleri tek tek kontrol et. Kod 6 karakterdir; 0, O, 1 ve I içermez.',
+  },
   next: 'Sıradaki müşteri',
 };
 
 export const reports = {
   title: 'Raporlar',
-  intro: 'Sayılar fırsatın tamamını, grafikler son 30 günü kapsar.',
+  intro: 'Toplamlar fırsatın başlangıcından bugüne, grafikler son 30 güne aittir.',
   none: 'Henüz raporlanacak bir şey yok',
   noneDetail: 'Yayınladığın her fırsatın sayıları burada görünür.',
   claimed: 'Alınan',
@@ -237,7 +246,8 @@ export const reports = {
   peak: 'En iyi gün: {{peak}}',
   today: 'Bugün',
   summary: 'Son 30 gün: {{claimed}} alındı, {{redeemed}} kullanıldı, en iyi günde {{peak}}',
-  dayByDay: 'Gün gün',
+  quiet: 'Son 30 günde kod alınmadı.',
+  dayByDay: 'Günlük döküm',
   day: '{{claimed}} alındı · {{redeemed}} kullanıldı',
   done: 'Tamam',
 };

@@ -8,15 +8,16 @@ function Gap() {
   return <View style={useStyles().gap} />;
 }
 
-/** A Panel tab's list of what `query` gives, in its loading, failed and `empty` states too. */
-export function PanelList({ query: { data, error, refetch }, header, empty, ...list }) {
+/** A card for each item that `query` gives, in its loading, failed and `empty` states too. */
+export function CardList({ query: { data, error, refetch }, header, empty, ...list }) {
   const styles = useStyles();
   const pending = error ? <FailedState error={error} onRetry={refetch} /> : <Skeleton height={160} />;
   // A recycling list would leave a browser's screen reader with the cards out of order.
   return (
     <FlatList
       data={data}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={data ? empty : pending}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={{ paddingBottom: useTabBarClearance() }}

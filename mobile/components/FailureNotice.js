@@ -1,5 +1,5 @@
-import { errorText } from '../../config/errorText';
-import { Notice } from '../Notice';
+import { errorText } from '../config/errorText';
+import { Notice } from './Notice';
 
 /** Why the last try failed, kept in sight beside the button that tries again. */
 export function FailureNotice({ error }) {
