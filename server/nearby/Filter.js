@@ -11,7 +11,6 @@ export class Filter {
   constructor(index, { bbox, near = boxCentre(bbox), category, payment, openNow = false, maxWalk, q }, now) {
     const typedWords = q ? [...new Set(searchWords(q))] : [];
     this.root = index.rootAt(now);
-    this.now = now;
     this.box = new Box(bbox);
     this.near = near;
     this.origin = toVector(near);
@@ -56,9 +55,8 @@ export class Filter {
   /** For an offer of a café that may pass. */
   passesOffer(block, offer) {
     return (
-      (this.search === null || block.words.matches(offer, this.search)) &&
-      (this.categories & (1 << block.categoryIndex(offer))) !== 0 &&
-      block.isRunning(offer, this.now)
+      (this.categories & block.runningBit(offer)) !== 0 &&
+      (this.search === null || block.words.matches(offer, this.search))
     );
   }
 

@@ -1,7 +1,7 @@
 import { Filter } from './Filter.js';
 import { Tally } from './Tally.js';
 import { atLevel, keyWithinView } from './tree/grid.js';
-import { categoryBits, kindsOf } from './tree/kinds.js';
+import { categoryBits, categoryIndexOf, kindsOf } from './tree/kinds.js';
 
 /** Sums the offers that pass a query into the cells of one level of the grid. */
 class CellCounter {
@@ -46,9 +46,9 @@ class CellCounter {
     let chosen = -1;
     for (let offer = block.offersFrom(cafe); offer < block.offersTo(cafe); offer += 1) {
       if (!this.#filter.passesOffer(block, offer)) continue;
-      const category = block.categoryIndex(offer);
-      tally.counts[category] += 1;
-      if (this.#categories & (1 << category)) chosen = offer;
+      const bit = block.runningBit(offer);
+      tally.counts[categoryIndexOf(bit)] += 1;
+      if (this.#categories & bit) chosen = offer;
     }
     if (chosen >= 0) tally.addCafe(block, cafe, chosen);
   }

@@ -2,11 +2,15 @@ import { ListItem } from './ListItem.js';
 import { OfferWords } from './OfferWords.js';
 import { chordLength, toVector } from './sphere.js';
 
-// The columns of a café's row, and of an offer's. Both begin with where their JSON is.
-const [JSON_FROM, JSON_TO, OFFERS_FROM, OFFERS_TO, LAT, LON, X, Y, Z, COLUMN, ROW] = Array(11).keys();
-const CAFE_COLUMNS = 11;
-const [, , CATEGORY, STARTS_AT, ENDS_AT] = Array(5).keys();
-const OFFER_COLUMNS = 5;
+// The columns of each table. A café has a row in two of them, and so has an offer.
+const [KINDS, OPEN_KINDS, OFFERS_FROM, OFFERS_TO, CAFE_FROM, CAFE_TO, COLUMN, ROW] = Array(8).keys();
+const CAFE_COLUMNS = 8;
+const [LAT, LON, X, Y, Z] = Array(5).keys();
+const PLACE_COLUMNS = 5;
+const [RUNNING_BIT, OFFER_FROM, OFFER_TO] = Array(3).keys();
+const OFFER_COLUMNS = 3;
+const [CATEGORY_BIT, STARTS_AT, ENDS_AT] = Array(3).keys();
+const TERM_COLUMNS = 3;
 
 /**
  * A leaf's cafés and offers, copied into rows of numbers. A query's time goes on waiting for memory, and
@@ -18,33 +22,34 @@ export class Block {
   openKinds = 0;
   changesAt = -Infinity;
 
-  /** Two for each café: its kinds, and its kinds if it is open. A rare filter reads little else. */
-  #kinds;
   #cafeRows;
+  #placeRows;
   #offerRows;
+  /** Only `moveTo` reads these. */
+  #termRows;
   #json;
 
   constructor(cafes) {
-    const offers = [].concat(...cafes.map((cafe) => cafe.offers));
     this.cafeCount = cafes.length;
     this.cafes = cafes;
-    this.offers = offers;
-    this.#json = ListItem.pack(offers.concat(cafes));
-    this.#kinds = Array(2 * cafes.length).fill(0);
-    const [cafeRows, offerRows, wordLists] = [[], [], []];
-    let offersTo = 0;
+    this.offers = [].concat(...cafes.map(({ offers }) => offers));
+    this.#json = ListItem.pack(this.offers.concat(cafes));
+    const [cafeRows, placeRows, offerRows, termRows, wordLists] = [[], [], [], [], []];
     for (const cafe of cafes) {
-      const { from, to, lat, lon, column, row } = cafe;
       const { x, y, z } = toVector(cafe);
-      cafeRows.push(from, to, offersTo, (offersTo += cafe.offers.length), lat, lon, x, y, z, column, row);
+      const first = wordLists.length;
+      cafeRows.push(0, 0, first, first + cafe.offers.length, cafe.from, cafe.to, cafe.column, cafe.row);
+      placeRows.push(cafe.lat, cafe.lon, x, y, z);
       for (const offer of cafe.offers) {
-        offerRows.push(offer.from, offer.to, offer.categoryIndex, offer.startsAt, offer.endsAt);
+        offerRows.push(0, offer.from, offer.to);
+        termRows.push(offer.categoryBit, offer.startsAt, offer.endsAt);
         wordLists.push(offer.words.concat(cafe.words));
       }
     }
-    // Copies have no spare room at the end.
-    this.#cafeRows = cafeRows.slice();
-    this.#offerRows = offerRows.slice();
+    this.#cafeRows = new Int32Array(cafeRows);
+    this.#placeRows = new Float64Array(placeRows);
+    this.#offerRows = new Int32Array(offerRows);
+    this.#termRows = new Float64Array(termRows);
     this.words = new OfferWords(wordLists);
   }
 
@@ -58,49 +63,64 @@ export class Block {
   #moveCafeTo(cafe, now) {
     const { schedule, payments } = this.cafes[cafe];
     schedule.moveTo(now);
-    let changesAt = Math.min(this.changesAt, schedule.until);
+    this.changesAt = Math.min(this.changesAt, schedule.until);
     let categories = 0;
     for (let offer = this.offersFrom(cafe); offer < this.offersTo(cafe); offer += 1) {
-      const startsAt = this.#offerField(offer, STARTS_AT);
-      const endsAt = this.#offerField(offer, ENDS_AT);
-      if (now < endsAt) changesAt = Math.min(changesAt, now < startsAt ? startsAt : endsAt);
-      if (this.isRunning(offer, now)) categories |= 1 << this.categoryIndex(offer);
+      this.#moveOfferTo(offer, now);
+      categories |= this.runningBit(offer);
     }
     const kinds = categories * payments;
     const openKinds = schedule.isOpen ? kinds : 0;
-    this.#kinds[2 * cafe] = kinds;
-    this.#kinds[2 * cafe + 1] = openKinds;
+    this.#cafeRows[cafe * CAFE_COLUMNS + KINDS] = kinds;
+    this.#cafeRows[cafe * CAFE_COLUMNS + OPEN_KINDS] = openKinds;
     this.kinds |= kinds;
     this.openKinds |= openKinds;
-    this.changesAt = changesAt;
+  }
+
+  #moveOfferTo(offer, now) {
+    const startsAt = this.#termField(offer, STARTS_AT);
+    const endsAt = this.#termField(offer, ENDS_AT);
+    if (now < endsAt) this.changesAt = Math.min(this.changesAt, now < startsAt ? startsAt : endsAt);
+    const isRunning = startsAt <= now && now < endsAt;
+    this.#offerRows[offer * OFFER_COLUMNS + RUNNING_BIT] = isRunning
+      ? this.#termField(offer, CATEGORY_BIT)
+      : 0;
   }
 
   #cafeField(cafe, column) {
     return this.#cafeRows[cafe * CAFE_COLUMNS + column];
   }
 
+  #placeField(cafe, column) {
+    return this.#placeRows[cafe * PLACE_COLUMNS + column];
+  }
+
   #offerField(offer, column) {
     return this.#offerRows[offer * OFFER_COLUMNS + column];
   }
 
+  #termField(offer, column) {
+    return this.#termRows[offer * TERM_COLUMNS + column];
+  }
+
   kindsOf(cafe, onlyIfOpen) {
-    return this.#kinds[2 * cafe + (onlyIfOpen ? 1 : 0)];
+    return this.#cafeField(cafe, onlyIfOpen ? OPEN_KINDS : KINDS);
   }
 
   lat(cafe) {
-    return this.#cafeField(cafe, LAT);
+    return this.#placeField(cafe, LAT);
   }
 
   lon(cafe) {
-    return this.#cafeField(cafe, LON);
+    return this.#placeField(cafe, LON);
   }
 
   column(cafe) {
-    return this.#cafeField(cafe, COLUMN) | 0;
+    return this.#cafeField(cafe, COLUMN);
   }
 
   row(cafe) {
-    return this.#cafeField(cafe, ROW) | 0;
+    return this.#cafeField(cafe, ROW);
   }
 
   isInside(cafe, box) {
@@ -109,34 +129,31 @@ export class Block {
 
   chordFrom(cafe, { x, y, z }) {
     return chordLength(
-      this.#cafeField(cafe, X) - x,
-      this.#cafeField(cafe, Y) - y,
-      this.#cafeField(cafe, Z) - z,
+      this.#placeField(cafe, X) - x,
+      this.#placeField(cafe, Y) - y,
+      this.#placeField(cafe, Z) - z,
     );
   }
 
   offersFrom(cafe) {
-    return this.#cafeField(cafe, OFFERS_FROM) | 0;
+    return this.#cafeField(cafe, OFFERS_FROM);
   }
 
   /** One past the café's last offer. */
   offersTo(cafe) {
-    return this.#cafeField(cafe, OFFERS_TO) | 0;
+    return this.#cafeField(cafe, OFFERS_TO);
   }
 
-  categoryIndex(offer) {
-    return this.#offerField(offer, CATEGORY) | 0;
-  }
-
-  isRunning(offer, now) {
-    return this.#offerField(offer, STARTS_AT) <= now && now < this.#offerField(offer, ENDS_AT);
+  /** The bit of the offer's category while it runs, and otherwise 0. */
+  runningBit(offer) {
+    return this.#offerField(offer, RUNNING_BIT);
   }
 
   listCafe(cafe, list) {
-    list.add(this.#json, this.#cafeField(cafe, JSON_FROM) | 0, this.#cafeField(cafe, JSON_TO) | 0);
+    list.add(this.#json, this.#cafeField(cafe, CAFE_FROM), this.#cafeField(cafe, CAFE_TO));
   }
 
   listOffer(offer, list) {
-    list.add(this.#json, this.#offerField(offer, JSON_FROM) | 0, this.#offerField(offer, JSON_TO) | 0);
+    list.add(this.#json, this.#offerField(offer, OFFER_FROM), this.#offerField(offer, OFFER_TO));
   }
 }

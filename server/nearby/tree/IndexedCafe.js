@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { CATEGORIES, compareEquallyNear, isVisible } from '../../../rules/offers.js';
+import { compareEquallyNear, isVisible } from '../../../rules/offers.js';
 import { toPublicCafe } from '../../cafes/rows.js';
 import { toPublicOffer } from '../../offers/rows.js';
 import { spotOf } from './grid.js';
-import { paymentBits } from './kinds.js';
+import { categoryBits, paymentBits } from './kinds.js';
 import { ListItem } from './ListItem.js';
 
 const ACTIVE = { status: 'active' };
@@ -14,7 +14,7 @@ class IndexedOffer extends ListItem {
   constructor(row, vocabulary) {
     super(toPublicOffer(row, row.startsAt));
     this.id = row.id;
-    this.categoryIndex = CATEGORIES.indexOf(row.category);
+    this.categoryBit = categoryBits(row.category);
     this.words = vocabulary.idsOf(row.title);
     this.startsAt = row.startsAt;
     this.endsAt = row.endsAt;
@@ -22,7 +22,7 @@ class IndexedOffer extends ListItem {
 
   passesSameFiltersAs(other) {
     return (
-      this.categoryIndex === other.categoryIndex &&
+      this.categoryBit === other.categoryBit &&
       this.startsAt === other.startsAt &&
       this.endsAt === other.endsAt &&
       isDeepStrictEqual(this.words, other.words)

@@ -10,6 +10,8 @@ const paymentBit = (payment) => 1 << (CATEGORIES.length * (PAYMENT_OPTIONS.index
 
 export const categoryBits = (category) => (category ? 1 << CATEGORIES.indexOf(category) : ALL_CATEGORIES);
 
+export const categoryIndexOf = (bit) => 31 - Math.clz32(bit);
+
 /** Multiplying category bits by this repeats them for each payment that a café takes. */
 export const paymentBits = (options) => options.reduce((bits, option) => bits | paymentBit(option), 1);
 
