@@ -6,7 +6,16 @@ import { MODA } from '../testing/deals';
 import { BLOCKED, gps, locationAt } from '../testing/locationStandIn';
 import release from '../testing/releases/1.0.0.json';
 import { answerRequests } from '../testing/render';
-import { after, launch, leaveUnanswered, rows, rowTitles, serveDeals, tap } from '../testing/wholeApp';
+import {
+  after,
+  launch,
+  launchUntilFirstPaint,
+  leaveUnanswered,
+  rows,
+  rowTitles,
+  serveDeals,
+  tap,
+} from '../testing/wholeApp';
 import { selectShownPushIds } from './slices/pushes.slice';
 import { selectIsSignedIn, signedIn } from './slices/session.slice';
 
@@ -80,7 +89,7 @@ test('a restart shows the saved list before any reply, with its minutes and no f
 
   leaveUnanswered();
   gps.lastKnown = null;
-  await launch();
+  await launchUntilFirstPaint();
   expect(rows()).toEqual([expect.stringMatching(/^By the user.*7 min from map centre/)]);
 });
 
@@ -103,7 +112,7 @@ function fromLaterRelease(text) {
 
 test.each([
   ['cut short', (text) => text.slice(0, -20)],
-  ['with one character changed', (text) => text.replace('true', 'trve')],
+  ['with one character changed', (text) => text.replace(/Latte|deniz/, (word) => `X${word.slice(1)}`)],
   ['that is not ours', () => 'null'],
   ['from a later release', fromLaterRelease],
 ])('a saved state %s starts clean', async (_, damage) => {

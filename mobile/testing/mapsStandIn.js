@@ -1,5 +1,6 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
+import { wrapLongitude } from '../../rules/geo.js';
 import { latToY, lonToX, worldPoints, xToLon, yToLat } from '../../rules/mercator.js';
 
 // Stands in for react-native-maps. It draws nothing, and shows what the app asks of the library,
@@ -25,7 +26,7 @@ function coordinateAt({ x, y }, { top = 0, bottom = 0 } = {}) {
   const world = worldPoints(camera.zoom);
   return {
     latitude: yToLat(latToY(camera.lat) + (y - (top + size.height - bottom) / 2) / world),
-    longitude: xToLon(lonToX(camera.lon) + (x - size.width / 2) / world),
+    longitude: wrapLongitude(xToLon(lonToX(camera.lon) + (x - size.width / 2) / world)),
   };
 }
 

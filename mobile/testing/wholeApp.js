@@ -87,13 +87,19 @@ export function leaveUnanswered() {
 
 export const mapProps = () => screen.getByTestId('native-map', { includeHiddenElements: true }).props;
 
-/** Starts the app from what the phone has saved, and waits for the first view. Gives the store. */
-export async function launch() {
+/** Starts the app from what the phone has saved. Gives the store. */
+export async function launchUntilFirstPaint() {
   const store = createTestStore();
   Object.assign(jest.requireMock('../redux/store'), { store, persistor: persistStore(store) });
   setupListeners(store.dispatch, watchDevice);
   render(<App />);
   await pass();
+  return store;
+}
+
+/** The same, then on until the map is ready and has its first view. */
+export async function launch() {
+  const store = await launchUntilFirstPaint();
   await after(() => mapProps().onMapReady());
   return store;
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { boxContains, offsetPoint, wrapLongitude } from '../../../rules/geo.js';
-import { latToY, worldPoints } from '../../../rules/mercator.js';
+import { latToY, worldPoints, yToLat } from '../../../rules/mercator.js';
 import { between, holds, pointsWithin } from '../../../rules/testing/properties.js';
 import {
   boxInView,
@@ -37,8 +37,12 @@ function clearance(place, camera, frame, top = frame.top) {
 }
 
 test('the box in view holds what is drawn from the top of the screen down to the sheet, and nothing else', () => {
-  holds(cameras, frames, offsets, (camera, frame, offset) => {
-    const place = offsetPoint(camera, offset);
+  holds(cameras, frames, between(-500, 500), between(-500, 500), (camera, frame, right, down) => {
+    const world = worldPoints(camera.zoom);
+    const place = {
+      lat: yToLat(latToY(camera.lat) + down / world),
+      lon: wrapLongitude(camera.lon + (360 * right) / world),
+    };
     expect(boxContains(boxInView(camera, frame), place)).toBe(clearance(place, camera, frame, 0) >= 0);
   });
 });
