@@ -19,6 +19,25 @@
       #root {
         display: flex;
       }
+      /* A first visit on a slow network waits seconds for the script, and should not look dead meanwhile. */
+      #root:empty::after {
+        content: '';
+        margin: auto;
+        padding: 14px;
+        border: 4px solid #ff9900;
+        border-top-color: transparent;
+        border-radius: 50%;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #root:empty::after {
+          animation: turn 1s linear infinite;
+        }
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
     </style>
   </head>
   <body>
