@@ -240,8 +240,8 @@ test("on a pin, the user's dot becomes a collar that leaves the pin in sight", a
   await addDeals(server, fromModa(100), { title: 'Latte' });
   const page = await openApp();
   await expect(pins(page)).toHaveCount(1);
-  const dotWidth = async () => (await page.getByTestId('user-dot').boundingBox()).width;
-  expect(await dotWidth()).toBeLessThan(38);
+  const dotWidth = async () => (await page.getByTestId('user-dot').boundingBox())?.width;
+  await expect.poll(dotWidth).toBeLessThan(38);
 
   await walkTo(page, fromModa(100));
   await expect.poll(dotWidth).toBeGreaterThan(48);

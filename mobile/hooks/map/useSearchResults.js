@@ -14,7 +14,7 @@ const OFFERS_ASKED = 40;
 
 /** Places, cafés and deals for what is typed. The saved list answers first, and alone when offline. */
 export function useSearchResults(text) {
-  const context = useMatchContext();
+  const context = useMatchContext({ isPaused: text === '' });
   const saved = useSelector(selectSavedReply);
   const near = context.origin;
   const typedWords = searchWords(text);
