@@ -26,6 +26,14 @@ test.each([SHARED_LINK, 'cafedeals://deal/in-the-city'])(
   },
 );
 
+test('a phone that is slow to say which link started the app still opens it', async () => {
+  Linking.getInitialURL.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 500, SHARED_LINK)),
+  );
+  await launch();
+  expect(offerPage()).toBeTruthy();
+});
+
 test('a link opens its offer in the running app, and Share hands on that same link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await launch();
