@@ -5,7 +5,9 @@ import { CafeIndex } from './tree/CafeIndex.js';
 import { Walk } from './Walk.js';
 
 // Few enough that the requests which wait behind one batch do not notice.
-export const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
+/** A reload of this many cafés is over before the change that asked for it counts as read. */
+export const SMALL_CATALOGUE = 2 * BATCH_SIZE;
 // Changed cafés lie anywhere, so each may have a leaf of its own to pack.
 const CHANGES_BATCH_SIZE = 40;
 // A clock that is put back by less than this needs no reload.
@@ -73,10 +75,12 @@ export class Catalogue {
     await this.#lastStep;
   }
 
-  /** Waits for the first step only: a small catalogue is right at once, and a large one holds nobody up. */
+  /** Waits for the first steps only: a small catalogue is right at once, and a large one holds nobody up. */
   async #reloadInBackground() {
     const walk = this.#startWalk();
-    const hasMore = await this.#takeStep(walk);
+    let hasMore = true;
+    for (let read = 0; hasMore && read < SMALL_CATALOGUE; read += BATCH_SIZE)
+      hasMore = await this.#takeStep(walk);
     this.#backgroundWalk = hasMore ? walk : null;
     if (hasMore) this.#finishUnlessReplaced(walk);
   }

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { WORLD_BOX } from '../../rules/geo.js';
 import { eventually } from '../testing/waiting.js';
 import { createTestServer, NOON, serverFor } from '../testing/testServer.js';
-import { BATCH_SIZE } from './Catalogue.js';
+import { SMALL_CATALOGUE } from './Catalogue.js';
 import { expectedOffers, readEverything } from './testing/bruteForce.js';
 import { replaceCatalogue, toQueryText, totalOn } from './testing/catalogues.js';
 
@@ -16,13 +16,13 @@ test('the map answers during a large reload, which drops the cafés that are gon
   await replaceCatalogue(server.db, [gone]);
   assert.equal(await totalOn(server), 2);
 
-  const count = 6 * BATCH_SIZE;
+  const count = 6 * SMALL_CATALOGUE;
   await replaceCatalogue(
     server.db,
     cafesInARow(count, (index) => ({ name: index === 7 ? 'Tek' : 'Martı' })),
   );
   const meanwhile = await totalOn(server);
-  assert.ok(meanwhile >= BATCH_SIZE && meanwhile < count, `${meanwhile} offers`);
+  assert.ok(meanwhile >= SMALL_CATALOGUE && meanwhile < count, `${meanwhile} offers`);
   await eventually(async () => (await totalOn(server)) === count);
 
   // With this many cafés, "martı" and "latte" are common words and "tek" is a rare one.
@@ -36,7 +36,7 @@ test('the map answers during a large reload, which drops the cafés that are gon
 
 test('a server closes cleanly in the middle of a reload', async () => {
   const server = await createTestServer();
-  await replaceCatalogue(server.db, cafesInARow(4 * BATCH_SIZE));
+  await replaceCatalogue(server.db, cafesInARow(4 * SMALL_CATALOGUE));
   await totalOn(server);
   await assert.doesNotReject(server.close());
 });

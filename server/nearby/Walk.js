@@ -1,6 +1,6 @@
 import { atLevel, spotOf } from './tree/grid.js';
 
-const PAGE_SIZE = 2000;
+export const PAGE_SIZE = 2000;
 /** Cells about a kilometre across. */
 const NEIGHBOURHOOD_LEVEL = 15;
 
