@@ -41,6 +41,10 @@ describe('on the map', () => {
     expect(await textsRenderedBy(() => sendFix(fromModa(5)))).toEqual([]);
   });
 
+  test('ticks of the clock that change nothing render no text', async () => {
+    expect(await textsRenderedBy(() => pass(11 * SECOND))).toEqual([]);
+  });
+
   test('a refresh renders only the row whose offer changed, even where a new one pushes in', async () => {
     const [north, south, ...others] = deals;
     const fewerLeft = { ...south, offer: { ...south.offer, remainingUses: 4 } };
