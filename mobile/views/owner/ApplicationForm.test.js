@@ -4,7 +4,6 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { answerRequests, renderInApp } from '../../testing/render';
 import { ApplicationForm } from './ApplicationForm';
 
-jest.mock('react-native-maps', () => require('../../testing/mapsStandIn'));
 jest.mock('@react-native-community/datetimepicker', () => require('../../testing/pickerStandIn'));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
