@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { idField } from '../../rules/schemas/fields.js';
 import { offerChangesSchema, offerFields, withOfferRules } from '../../rules/schemas/offer.js';
-import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { isoTime, publicCafeSchema, publicOfferSchema } from '../../rules/schemas/replies.js';
 import { toIso } from '../../rules/time.js';
 import { codeSchema } from '../codes/replies.js';
@@ -13,7 +12,7 @@ const params = z.object({ id: idField });
 
 const newOfferSchema = withOfferRules(
   offerFields.extend({
-    draftId: z.uuid(PROBLEMS.id).optional().describe('An id of your making. A repeat saves over that draft'),
+    draftId: idField.optional().describe('An id of your making. A repeat saves over that draft'),
   }),
 );
 
