@@ -74,7 +74,7 @@ export class CafeIndex {
   }
 
   #scheduleFor(hoursJson) {
-    if (!this.#schedules.has(hoursJson)) this.#schedules.set(hoursJson, new Schedule(JSON.parse(hoursJson)));
+    if (!this.#schedules.has(hoursJson)) this.#schedules.set(hoursJson, new Schedule(hoursJson));
     return this.#schedules.get(hoursJson);
   }
 }

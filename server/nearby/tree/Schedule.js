@@ -6,15 +6,16 @@ export class Schedule {
   /** `isOpen` holds from `since` to just before this. */
   until = -Infinity;
   #since = Infinity;
-  #hours;
+  /** Parsed, it would take four times the memory, and it is read only a few times a day. */
+  #hoursJson;
 
-  constructor(hours) {
-    this.#hours = hours;
+  constructor(hoursJson) {
+    this.#hoursJson = hoursJson;
   }
 
   moveTo(now) {
     if (now >= this.#since && now < this.until) return;
-    const state = openingState(this.#hours, now);
+    const state = openingState(JSON.parse(this.#hoursJson), now);
     this.isOpen = state?.open ?? false;
     this.#since = now;
     this.until = state?.changesAt ?? Infinity;
