@@ -9,10 +9,9 @@ const ROWS_A_LIST = 5000;
 const MAX_UNREAD_FIELDS = 10;
 const SQLITE_CACHE_KIB = 256 * 1024;
 
-/** Random ids land all over each index, so the indexes and each statement's undo log are kept in memory. */
+/** Random ids land all over each index, so the indexes are kept in memory. */
 async function giveSqliteRoom(tx) {
   await sql`pragma cache_size = ${sql.lit(-SQLITE_CACHE_KIB)}`.execute(tx);
-  await sql`pragma temp_store = memory`.execute(tx);
 }
 
 async function checkInto(spool, path, { now, onProgress }) {

@@ -169,6 +169,14 @@ test('a byte-order mark, CRLF and empty lines change nothing', async (t) => {
   assert.deepEqual(await saved.world(), await clean.world());
 });
 
+test('lines that end in a lone CR are read, and counted, as any others', async (t) => {
+  const { loadFile, world } = await importerFor(t);
+  const withCr = (cafes) => fileOf(jsonLines(cafes).replaceAll('\n', '\r'));
+  await assert.rejects(loadFile(withCr([...manyCafes(2), cafeLine({ lat: 91 })])), /line 3, lat/);
+  assert.equal((await loadFile(withCr(manyCafes(3)))).cafes, 3);
+  assert.equal((await world()).offers.length, 3);
+});
+
 test('times may be written as databases export them, but never without a zone', async (t) => {
   const { load, offersBy } = await importerFor(t);
   const endingAt = (times) => [cafeLine({ offers: times.map((endsAt) => offerLine({ endsAt })) })];

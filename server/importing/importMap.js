@@ -52,13 +52,20 @@ function toRows(features) {
   return [...rows.keys()].sort().map((id) => rows.get(id));
 }
 
-/** Adds { features, credits } to what is loaded, or with `replace` puts it in its place. */
-export async function storeMap(tx, { features, credits }, { replace = false } = {}) {
+/** Does the long work before the transaction, which PostgreSQL ends if it stays idle. */
+export const toMapRows = ({ features, credits }) => ({
+  rows: toRows([...seaUnder(features), ...features]),
+  boxes: features.length > 0 ? [joinBoxes(features.map(({ geometry }) => boxOf(geometry)))] : [],
+  credits,
+});
+
+/** Adds a map from `toMapRows` to what is loaded, or with `replace` puts it in its place. */
+export async function storeMap(tx, map, { replace = false } = {}) {
   const loaded = await lockFact(tx, MAP_FACT);
   const kept = (!replace && loaded) || NO_MAP;
   if (replace) await tx.deleteFrom('mapFeatures').execute();
 
-  for (const rows of statementBatches(toRows([...seaUnder(features), ...features]))) {
+  for (const rows of statementBatches(map.rows)) {
     await tx
       .insertInto('mapFeatures')
       .values(rows)
@@ -70,10 +77,10 @@ export async function storeMap(tx, { features, credits }, { replace = false } = 
       .execute();
   }
 
-  const boxes = [kept.bounds, ...features.map(({ geometry }) => boxOf(geometry))].filter(Boolean);
+  const boxes = [kept.bounds, ...map.boxes].filter(Boolean);
   await writeFact(tx, MAP_FACT, {
     version: randomBytes(6).toString('hex'),
-    credits: [...new Set([...kept.credits, ...credits])],
+    credits: [...new Set([...kept.credits, ...map.credits])],
     bounds: boxes.length > 0 ? joinBoxes(boxes) : null,
   });
   await recordChange(tx, 'map');
@@ -82,7 +89,8 @@ export async function storeMap(tx, { features, credits }, { replace = false } = 
 /** Loads a GeoJSON file, all or nothing, and resolves to how many { streets, others, skipped } it held. */
 export async function importMap(db, path, options) {
   const map = await readMap(path);
-  await db.write((tx) => storeMap(tx, map, options));
+  const mapRows = toMapRows(map);
+  await db.write((tx) => storeMap(tx, mapRows, options));
   const streets = map.features.filter(({ layer }) => layer === 'street').length;
   return { streets, others: map.features.length - streets, skipped: map.skipped };
 }

@@ -8,6 +8,16 @@ import { newOfferRow } from '../offers/rows.js';
 
 export const MODA = { lat: 40.9868, lon: 29.0275 };
 
+export const LATTE = {
+  title: 'Latte',
+  category: 'coffee',
+  type: 'discount',
+  originalPrice: 130_00,
+  dealPrice: 85_00,
+  totalUses: 20,
+  perUserLimit: 1,
+};
+
 /** Puts rows straight into a test's database. Each takes fields that replace its defaults. */
 export function seedsFor({ db, clock }) {
   /** Resolves to the user's row with a `token`. */
@@ -46,13 +56,7 @@ export function seedsFor({ db, clock }) {
   async function addOffer(cafe, fields = {}) {
     const now = clock.now();
     const defaults = {
-      title: 'Latte',
-      category: 'coffee',
-      type: 'discount',
-      originalPrice: 130_00,
-      dealPrice: 85_00,
-      totalUses: 20,
-      perUserLimit: 1,
+      ...LATTE,
       startsAt: now - HOUR,
       endsAt: now + 3 * DAY,
       status: 'live',

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { offsetPoint } from '../../../rules/geo.js';
 import { toPosition } from '../../places/geometry.js';
 import { temporaryFolder } from '../../testing/folders.js';
-import { MODA } from '../../testing/seeds.js';
+import { LATTE, MODA } from '../../testing/seeds.js';
 
 const KADIKOY_DATA = process.env.KADIKOY_DATA;
 
@@ -20,13 +20,7 @@ export function fileOf(content) {
 }
 
 export const offerLine = (fields) => ({
-  title: 'Latte',
-  category: 'coffee',
-  type: 'discount',
-  originalPrice: 130_00,
-  dealPrice: 85_00,
-  totalUses: 20,
-  perUserLimit: 1,
+  ...LATTE,
   startsAt: '2020-01-01T00:00:00Z',
   endsAt: '2099-01-01T00:00:00Z',
   status: 'live',
