@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { SESSION_IDLE_LIMIT } from './sessions.js';
 
@@ -14,7 +13,6 @@ export async function deleteOlder(db, { table, key, column }, time) {
     await db.write((tx) =>
       tx.deleteFrom(table).where(keyColumns, 'in', batch).where(column, '<', time).execute(),
     );
-    await yieldToRequests();
   }
 }
 

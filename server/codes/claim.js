@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { isVisible, offerStatusAt, remainingUses } from '../../rules/offers.js';
 import { Refusal } from '../../rules/refusals/index.js';
 import { lockUser } from '../accounts/users.js';
+import { apart } from '../db/apart.js';
 import { locking } from '../db/engines.js';
 import { precompiled } from '../db/precompiled.js';
 import { recordChanges } from '../live/changes.js';
@@ -79,8 +80,8 @@ async function takeUse(tx, offer) {
 }
 
 /** Takes one use of the offer for the user, and resolves to { code, offer }. */
-export function claimOffer({ db, clock }, offerId, userId) {
-  return db.write(async (tx) => {
+export const claimOffer = apart(import.meta.url, 'claimOffer', ({ db, clock }, offerId, userId) =>
+  db.write(async (tx) => {
     await lockUser(tx, userId);
     const [offer] = await selectLockedOffer(tx, { offerId });
     if (!offer) throw new Refusal('not_found');
@@ -95,5 +96,5 @@ export function claimOffer({ db, clock }, offerId, userId) {
       { kind: 'user', subject: userId },
     ]);
     return { code: toPublicCode(withCafe(code, offer), now), offer: toPublicOffer(claimedOffer, now) };
-  });
-}
+  }),
+);

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { HOUR, MINUTE, toIso } from '../../rules/time.js';
 import { NOON, serverFor } from '../testing/testServer.js';
 import { tallyAtOnce, twinServersFor } from '../testing/twinServers.js';
+import { claimOffer } from './claim.js';
 import { newCodeRow } from './rows.js';
 
 const claim = (server, offer, as) => server.call('POST', `/offers/${offer.id}/claim`, { as });
@@ -91,11 +92,12 @@ test('a value that an open code has is drawn again', async (t) => {
   let draws = 0;
   const random = t.mock.method(crypto, 'randomInt', () => (draws++ < 12 ? 0 : 1));
   syncBuiltinESMExports();
-  const replies = [await claim(server, offer, as), await claim(server, offer, other)];
+  const claimAs = (user) => claimOffer.here(server, offer.id, user.id);
+  const claims = [await claimAs(as), await claimAs(other)];
   random.mock.restore();
   syncBuiltinESMExports();
   assert.deepEqual(
-    replies.map(({ body }) => body.code.value),
+    claims.map(({ code }) => code.value),
     ['222222', '333333'],
   );
 });

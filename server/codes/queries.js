@@ -21,12 +21,12 @@ export const selectCodes = (connection) =>
 const newestOf = (db, userId) =>
   selectCodes(db.read).where('codes.userId', '=', userId).orderBy('codes.claimNumber', 'desc');
 
-/** The user's codes, newest first, a page at a time, with other requests served in between. */
-export async function* pagesOfCodes({ db, clock }, userId) {
+/** The user's codes, newest first, read a page at a time, with other requests served in between. */
+export async function* codesOfUser({ db, clock }, userId) {
   const firstPage = newestOf(db, userId).orderBy('codes.id', 'desc').limit(PAGE_SIZE);
   let rows = await firstPage.execute();
   while (rows.length > 0) {
-    yield rows.map((row) => toPublicCode(row, clock.now()));
+    yield* rows.map((row) => toPublicCode(row, clock.now()));
     if (rows.length < PAGE_SIZE) return;
     await yieldToRequests();
     const { claimNumber, id } = rows.at(-1);

@@ -1,9 +1,10 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { precompiled } from '../db/precompiled.js';
+import { groupBy } from '../groupBy.js';
 import { recordChanges } from '../live/changes.js';
 import { IS_OPEN } from './queries.js';
 
-const BATCH_SIZE = 400;
+const BATCH_SIZE = 5000;
 
 const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))];
 
@@ -11,16 +12,15 @@ const distinct = (rows, field) => [...new Set(rows.map((row) => row[field]))];
 export const selectOpenCodes = (connection) =>
   connection.selectFrom('codes').select(['codes.id', 'codes.offerId']).where(IS_OPEN).limit(BATCH_SIZE);
 
-function giveBackUses(tx, offerId, count) {
-  return tx
+const giveBackUses = precompiled((tx, { offerId, count }) =>
+  tx
     .updateTable('offers')
     .set({
       usesClaimed: sql`"usesClaimed" - ${count}`,
       status: sql`case status when 'sold_out' then 'live' else status end`,
     })
-    .where('id', '=', offerId)
-    .execute();
-}
+    .where('id', '=', offerId),
+);
 
 /** Closes those of `codes` that are still open, as expired or cancelled, and gives their uses back. */
 export async function releaseCodes(tx, codes, status) {
@@ -39,12 +39,11 @@ export async function releaseCodes(tx, codes, status) {
     .returning(['offerId', 'userId'])
     .execute();
 
-  const offerIds = distinct(released, 'offerId');
-  for (const offerId of offerIds) {
-    await giveBackUses(tx, offerId, released.filter((code) => code.offerId === offerId).length);
+  for (const ofOffer of groupBy(released, ({ offerId }) => offerId)) {
+    await giveBackUses(tx, { offerId: ofOffer[0].offerId, count: ofOffer.length });
   }
   await recordChanges(tx, [
-    ...offerIds.map((subject) => ({ kind: 'offer', subject })),
+    ...distinct(released, 'offerId').map((subject) => ({ kind: 'offer', subject })),
     ...distinct(released, 'userId').map((subject) => ({ kind: 'user', subject })),
   ]);
 }
@@ -60,6 +59,5 @@ export async function cancelOpenCodes(tx, { userId, cafeId }) {
     : selectOpenCodes(tx).where('offerId', 'in', offersOfCafe);
   for (let codes = await batch.execute(); codes.length > 0; codes = await batch.execute()) {
     await releaseCodes(tx, codes, 'cancelled');
-    await yieldToRequests();
   }
 }

@@ -3,10 +3,11 @@ import { idField } from '../../rules/schemas/fields.js';
 import { isoTime, publicOfferSchema } from '../../rules/schemas/replies.js';
 import { toIso } from '../../rules/time.js';
 import { limitToShare } from '../accounts/rateShares.js';
+import { toJsonList } from '../jsonList.js';
 import { cancelCode } from './cancel.js';
 import { claimOffer } from './claim.js';
 import { expiryJob } from './expiry.js';
-import { pagesOfCodes } from './queries.js';
+import { codesOfUser } from './queries.js';
 import { codeSchema } from './replies.js';
 import { lookUpCode, redeemCode } from './till.js';
 
@@ -14,14 +15,6 @@ const CLAIMS_SHARE_OF_RATE_LIMIT = 1 / 100;
 
 const params = z.object({ id: idField });
 const codeAndOfferSchema = z.object({ code: codeSchema, offer: publicOfferSchema });
-
-/** Written page by page: one account's codes have no limit, and a long list written at once would stall the map. */
-async function codesAsJson(context, userId) {
-  const pages = [];
-  for await (const codes of pagesOfCodes(context, userId))
-    pages.push(codes.map((code) => JSON.stringify(code)).join());
-  return `{"codes":[${pages.join()}],"now":"${toIso(context.clock.now())}"}`;
-}
 
 function customerRoutes(app) {
   const { context } = app;
@@ -53,7 +46,10 @@ function customerRoutes(app) {
         response: { 200: z.object({ codes: z.array(codeSchema), now: isoTime }) },
       },
     },
-    async ({ user }, reply) => reply.type('application/json').send(await codesAsJson(context, user.id)),
+    async ({ user }, reply) => {
+      const codes = await toJsonList(codesOfUser(context, user.id));
+      return reply.type('application/json').send(`{"codes":${codes},"now":"${toIso(context.clock.now())}"}`);
+    },
   );
 
   app.post(

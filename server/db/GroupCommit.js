@@ -1,7 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { gather } from './gather.js';
 
-// Turns of an idle event loop take microseconds, so writes wait for company only while the server is busy.
-const TURNS_TO_GATHER = 4;
 // The map waits while a group runs.
 const MAX_GROUP_MS = 15;
 
@@ -14,6 +12,8 @@ export class GroupCommit {
   #kysely;
   #waiting = [];
   #isDraining = false;
+  #committing = null;
+  #loans = new Set();
 
   /** `kysely` runs on `connection`, which is better-sqlite3's. */
   constructor(connection, kysely) {
@@ -28,11 +28,21 @@ export class GroupCommit {
     return outcome;
   }
 
+  /** Runs `write()`, which uses another connection, between groups: SQLite's own lock keeps no queue. */
+  async lend(write) {
+    while (this.#committing) await this.#committing;
+    const loan = write();
+    this.#loans.add(loan);
+    return loan.finally(() => this.#loans.delete(loan));
+  }
+
   async #drain() {
     this.#isDraining = true;
     while (this.#waiting.length > 0) {
-      for (let turn = 0; turn < TURNS_TO_GATHER; turn += 1) await nextTurn();
-      await this.#commitGroup();
+      await gather();
+      this.#committing = Promise.allSettled(this.#loans).then(() => this.#commitGroup());
+      await this.#committing;
+      this.#committing = null;
     }
     this.#isDraining = false;
   }

@@ -43,6 +43,7 @@ export function openPostgres(url, { silenceLimitMs = SILENCE_LIMIT_MS } = {}) {
     engine: 'postgres',
     reader,
     transact: (work) => writer.transaction().execute(work),
+    lend: (write) => write(),
     close: () => Promise.all([reader.destroy(), writer.destroy()]),
     // A migration may be one long statement, or wait for another server's.
     withMigrator(work) {

@@ -66,8 +66,8 @@ function withStatementCache(connection) {
   };
 }
 
-function connect(path, waitMs) {
-  const connection = new Sqlite(path, { timeout: waitMs });
+function connect(path, options) {
+  const connection = new Sqlite(path, options);
   try {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
@@ -91,16 +91,17 @@ function withKysely(connection) {
 }
 
 /** A file gets two connections, so that reads go on while a transaction is open. */
-export function openSqlite(path) {
-  if (path !== IN_MEMORY) mkdirSync(dirname(path), { recursive: true, mode: OWNER_ONLY });
+export function openSqlite(path, { mustExist = false } = {}) {
+  if (path !== IN_MEMORY && !mustExist) mkdirSync(dirname(path), { recursive: true, mode: OWNER_ONLY });
   const waits = path === IN_MEMORY ? [WRITER_WAIT_MS] : [WRITER_WAIT_MS, READER_WAIT_MS];
-  const connections = waits.map((waitMs) => connect(path, waitMs));
+  const connections = waits.map((timeout) => connect(path, { timeout, fileMustExist: mustExist }));
   const [writer, reader = writer] = connections.map(withKysely);
   const groups = new GroupCommit(writer.database, writer.kysely);
   return {
     engine: 'sqlite',
     reader: reader.kysely,
     transact: (work) => groups.transact(work),
+    lend: (write) => groups.lend(write),
     withMigrator: (work) => work(writer.kysely),
     // Kysely's own `destroy` leaves open a connection that it never used.
     close: async () => connections.forEach((connection) => connection.close()),

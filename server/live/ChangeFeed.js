@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE } from '../../rules/time.js';
 import { changeReaderFor } from './changes.js';
 
@@ -59,7 +58,6 @@ export class ChangeFeed {
           .where('writtenAt', '<', cutOff)
           .execute(),
       );
-      await nextTurn();
     }
   }
 }

@@ -1,34 +1,30 @@
 /** Runs `round()` for many callers, one run at a time. Those who ask during a run share the next. */
 export class Rounds {
   #round;
-  #running = null;
+  #before;
+  #latest = Promise.resolve();
   #queued = null;
 
-  constructor(round) {
+  /** Those who ask while `before()` is awaited share the round that follows it. */
+  constructor(round, { before } = {}) {
     this.#round = round;
+    this.#before = before;
   }
 
-  get isRunning() {
-    return this.#running != null;
-  }
-
-  /** Settles as does a round that begins now or later. */
+  /** Settles as does a round that begins after this call. */
   next() {
-    if (this.#queued) return this.#queued;
-    if (this.#running) {
-      const again = () => {
-        this.#queued = null;
-        return this.next();
-      };
-      return (this.#queued = this.#running.then(again, again));
-    }
-    this.#running = this.#round().finally(() => {
-      this.#running = null;
-    });
-    return this.#running;
+    this.#queued ??= this.#latest = this.#runAfter(this.settled());
+    return this.#queued;
   }
 
   settled() {
-    return Promise.allSettled([this.#running, this.#queued]);
+    return this.#latest.catch(() => {});
+  }
+
+  async #runAfter(previous) {
+    await previous;
+    await this.#before?.();
+    this.#queued = null;
+    await this.#round();
   }
 }

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../../rules/time.js';
+import { gather } from '../db/gather.js';
 import { Rounds } from './Rounds.js';
 
 const POLL_MS = 50;
@@ -19,7 +20,7 @@ export class Timekeeper {
   #isApplying = false;
   /** When the oldest round that has not succeeded began, in real time. */
   #tryingSince = null;
-  #tidying = null;
+  #underWay = new Set();
   #timers = [];
   #isFailing = false;
 
@@ -27,7 +28,7 @@ export class Timekeeper {
     this.#db = db;
     this.#clock = clock;
     this.#log = log;
-    this.#reading = new Rounds(() => feed.poll());
+    this.#reading = new Rounds(() => feed.poll(), { before: gather });
     feed.subscribe(() => this.#noteDueTimes());
   }
 
@@ -115,24 +116,28 @@ export class Timekeeper {
     }
   }
 
-  #tidy() {
-    this.#tidying ??= this.#doChores().finally(() => {
-      this.#tidying = null;
-    });
+  /** Runs `task` at intervals, leaving out a turn while the last is under way. */
+  #repeat(intervalMs, task) {
+    let run = null;
+    return setInterval(() => {
+      if (this.#underWay.has(run)) return;
+      run = task().finally(() => this.#underWay.delete(run));
+      this.#underWay.add(run);
+    }, intervalMs);
   }
 
   async start() {
     this.#db.afterCommit.add(this.#readOwnWrite);
     await this.catchUp();
     this.#timers = [
-      setInterval(() => this.#catchingUp.isRunning || this.#tick(), POLL_MS),
-      setInterval(() => this.#tidy(), CHORE_MS),
+      this.#repeat(POLL_MS, () => this.#tick()),
+      this.#repeat(CHORE_MS, () => this.#doChores()),
     ];
   }
 
   async stop() {
     this.#timers.forEach(clearInterval);
     this.#db.afterCommit.delete(this.#readOwnWrite);
-    await Promise.all([this.#catchingUp.settled(), this.#reading.settled(), this.#tidying]);
+    await Promise.all([this.#catchingUp.settled(), this.#reading.settled(), ...this.#underWay]);
   }
 }

@@ -1,9 +1,6 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { lockCafe } from '../cafes/queries.js';
-import { locking } from '../db/engines.js';
 import { precompiled } from '../db/precompiled.js';
-import { announceOffer } from './announce.js';
+import { announceStart } from './announce.js';
 
 // A lapse that is due may not have paused its offers yet.
 const selectFirstUnannounced = precompiled((read, { startsAfter, now }) =>
@@ -72,12 +69,7 @@ export class ScheduledStarts {
     while (!this.#isStopped) {
       const due = await this.#findFirst(EVER, now);
       if (!due || due.startsAt > now) return;
-      await db.write(async (tx) => {
-        await lockCafe(tx, due.cafeId);
-        const offer = tx.selectFrom('offers').selectAll().where('id', '=', due.id);
-        await announceOffer(tx, await locking(tx, offer, 'offers').executeTakeFirstOrThrow(), now);
-      });
-      await yieldToRequests();
+      await announceStart({ db, clock: { now: () => now } }, due);
     }
   }
 }

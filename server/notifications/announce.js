@@ -1,12 +1,14 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isVisible } from '../../rules/offers.js';
 import { DAY } from '../../rules/time.js';
 import { lockCafe } from '../cafes/queries.js';
+import { apart } from '../db/apart.js';
+import { locking } from '../db/engines.js';
 import { recordChange } from '../live/changes.js';
 
 const MAX_PUSHES_A_DAY = 3;
-const FOLLOWERS_PER_BATCH = 1000;
+// Each statement stays far inside PostgreSQL's limit on silence.
+const FOLLOWERS_PER_BATCH = 10_000;
 
 /** Records the pushes of one batch of followers, and resolves to the last one's id: null if none was left. */
 async function pushToFollowersAfter(tx, offer, afterUserId, now) {
@@ -46,6 +48,16 @@ export async function announceOffer(tx, offer, now) {
   if (!isFirst) return;
 
   let lastUserId = '';
-  while ((lastUserId = await pushToFollowersAfter(tx, offer, lastUserId, now))) await yieldToRequests();
+  do lastUserId = await pushToFollowersAfter(tx, offer, lastUserId, now);
+  while (lastUserId);
   await recordChange(tx, 'push', offer.id);
 }
+
+/** Announces a scheduled offer whose start has come. */
+export const announceStart = apart(import.meta.url, 'announceStart', ({ db, clock }, { id, cafeId }) =>
+  db.write(async (tx) => {
+    await lockCafe(tx, cafeId);
+    const offer = locking(tx, tx.selectFrom('offers').selectAll().where('id', '=', id), 'offers');
+    await announceOffer(tx, await offer.executeTakeFirstOrThrow(), clock.now());
+  }),
+);

@@ -4,6 +4,7 @@ import { Refusal } from '../../rules/refusals/index.js';
 import { changedOfferSchema } from '../../rules/schemas/offer.js';
 import { PROBLEMS } from '../../rules/schemas/problems.js';
 import { lockCafe } from '../cafes/queries.js';
+import { apart } from '../db/apart.js';
 import { locking } from '../db/engines.js';
 import { invalidFrom } from '../http/errors.js';
 import { recordChange } from '../live/changes.js';
@@ -92,8 +93,9 @@ export function deleteDraft({ db }, owner, offerId) {
   });
 }
 
-export function editOffer(context, owner, offerId, changes) {
-  return changeOffer(context, owner, offerId, (offer, now) => {
+/** Apart, as publishing is: an earlier start can announce the offer to any number of followers. */
+export const editOffer = apart(import.meta.url, 'editOffer', (context, owner, offerId, changes) =>
+  changeOffer(context, owner, offerId, (offer, now) => {
     refuseIfEnded(offer, now);
     const { data: edited, error } = changedOfferSchema.safeParse({ ...offer, ...changes });
     if (error) throw invalidFrom(error);
@@ -101,12 +103,12 @@ export function editOffer(context, owner, offerId, changes) {
       throw new Refusal('invalid', { fields: { totalUses: PROBLEMS.belowClaimed } });
     }
     return isRunning(edited) ? { ...edited, status: runningStatus(edited) } : edited;
-  });
-}
+  }),
+);
 
 /** Publishes a draft, or resumes a paused offer. */
-export function publishOffer({ db, clock }, owner, offerId) {
-  return db.write(async (tx) => {
+export const publishOffer = apart(import.meta.url, 'publishOffer', ({ db, clock }, owner, offerId) =>
+  db.write(async (tx) => {
     // Holding the plan keeps a lapse from passing between this check and the write.
     const plan = await locking(tx, subscriptionOf(tx, owner.id), 'subscriptions').executeTakeFirst();
     const { cafe, offer } = await lockOwnOffer(tx, owner, offerId);
@@ -116,8 +118,8 @@ export function publishOffer({ db, clock }, owner, offerId) {
     refuseIfEnded(offer, now);
     if (offer.endsAt <= now) throw new Refusal('end_has_passed');
     return save(tx, { ...offer, status: runningStatus(offer) }, now);
-  });
-}
+  }),
+);
 
 export function pauseOffer(context, owner, offerId) {
   return changeOffer(context, owner, offerId, (offer, now) => {

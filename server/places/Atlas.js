@@ -1,39 +1,11 @@
-import { Worker } from 'node:worker_threads';
+import { Thread } from '../Thread.js';
 import { readMapSummary } from './summary.js';
 
 const ROWS_A_READ = 2000;
 
-/** Asks atlasThread.js, which answers in the order that it was asked. */
-class AtlasThread {
-  #worker;
-  #waiting = [];
-  #failure = null;
-
-  constructor(version) {
-    this.#worker = new Worker(new URL('atlasThread.js', import.meta.url), { workerData: { version } });
-    this.#worker.on('message', (answer) => this.#waiting.shift().resolve(answer));
-    this.#worker.on('error', (error) => {
-      this.#failure = error;
-      for (const { reject } of this.#waiting.splice(0)) reject(error);
-    });
-  }
-
-  ask(task, input) {
-    if (this.#failure) return Promise.reject(this.#failure);
-    this.#worker.postMessage({ task, input });
-    return new Promise((resolve, reject) => this.#waiting.push({ resolve, reject }));
-  }
-
-  /** Ends the thread once it has answered all that it was asked. */
-  async stop() {
-    await this.ask('add', []).catch(() => {});
-    await this.#worker.terminate();
-  }
-}
-
 async function startThread(read) {
   const { version } = await readMapSummary(read);
-  const thread = new AtlasThread(version);
+  const thread = new Thread(new URL('atlasThread.js', import.meta.url), { workerData: { version } });
   try {
     for (let after = ''; ;) {
       const rows = await read

@@ -1,4 +1,5 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
+import { serveTasks } from '../Thread.js';
 import { createGeocoder } from './geocoder.js';
 import { namedPlaces } from './namedPlaces.js';
 import { TileCutter } from './tiles.js';
@@ -14,7 +15,7 @@ const readFeatures = () => rows.map((row) => ({ ...row, geometry: JSON.parse(row
 let cutter;
 let search;
 
-const tasks = {
+serveTasks({
   add(moreRows) {
     rows.push(...moreRows);
   },
@@ -26,6 +27,5 @@ const tasks = {
     search ??= createGeocoder(namedPlaces(readFeatures()));
     return search(query);
   },
-};
-
-parentPort.on('message', ({ task, input }) => parentPort.postMessage(tasks[task](input)));
+  close() {},
+});

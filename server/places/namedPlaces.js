@@ -1,6 +1,6 @@
+import { groupBy } from '../groupBy.js';
 import { createDistrictFinder } from './districts.js';
 import { boxArea, boxOf, indexBoxes, innerPosition, toPoint } from './geometry.js';
-import { groupBy } from './groupBy.js';
 import { wholeStreets } from './streets.js';
 
 // The quarter and the district are enough to tell a street by.

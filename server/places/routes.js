@@ -46,7 +46,6 @@ function addBasemapRoutes(app, atlas) {
     '/tiles/:z/:x/:y',
     {
       config: PUBLIC,
-      compress: false,
       schema: {
         summary: "A vector tile, cached for good when `v` is /basemap's version; 204 when it is empty",
         params: tileAddressSchema,

@@ -1,8 +1,8 @@
 import { boxCentre, distanceMetres, offsetPoint } from '../../rules/geo.js';
 import { searchWords } from '../../rules/search.js';
+import { groupBy } from '../groupBy.js';
 import { nameKey } from './addressWords.js';
 import { boxAround, indexBoxes, joinBoxes, partsOf, toPoint, toPosition } from './geometry.js';
-import { groupBy } from './groupBy.js';
 
 // Map data cuts a street at each junction, and leaves gaps at squares and where cars may not go.
 const MAX_GAP_METRES = 800;

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
 import { innerPosition } from './geometry.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../groupBy.js';
 import { MAX_TILE_ZOOM } from './summary.js';
 
 // Further out these are too small to see, and a city's worth would make a tile of megabytes.

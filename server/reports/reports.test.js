@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time.js';
 import { newCodeRow } from '../codes/rows.js';
 import { NOON, serverFor } from '../testing/testServer.js';
+import { CODES_A_PAGE } from './reports.js';
 
 const MIDNIGHT = NOON - 12 * HOUR;
 
@@ -68,10 +69,11 @@ test("days turn at Turkey's midnight, and older codes count only in the totals",
 });
 
 test('codes over several pages, many sharing a millisecond, are each counted once', async (t) => {
-  const codes = Array.from({ length: 4500 }, (_, index) => ({
+  const length = 2 * CODES_A_PAGE + 500;
+  const codes = Array.from({ length }, (_, index) => ({
     createdAt: MIDNIGHT + Math.floor(index / 7) * SECOND,
     status: 'expired',
   }));
   const [report] = await (await offerWithCodes(t, codes)).reports();
-  assert.deepEqual([report.expired, report.daily[29].claimed], [4500, 4500]);
+  assert.deepEqual([report.expired, report.daily[29].claimed], [length, length]);
 });

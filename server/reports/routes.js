@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isoTime } from '../../rules/schemas/replies.js';
-import { reportOnCafe } from './reports.js';
+import { toJsonList } from '../jsonList.js';
+import { reportsOnCafe } from './reports.js';
 
 const reportSchema = z.object({
   offerId: z.string(),
@@ -24,6 +25,9 @@ export default async function reportRoutes(app) {
         response: { 200: z.object({ offers: z.array(reportSchema) }) },
       },
     },
-    async (request) => ({ offers: await reportOnCafe(app.context, request.user.cafeId) }),
+    async ({ user }, reply) => {
+      const offers = await toJsonList(reportsOnCafe(app.context, user.cafeId));
+      return reply.type('application/json').send(`{"offers":${offers}}`);
+    },
   );
 }

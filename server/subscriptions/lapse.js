@@ -1,7 +1,7 @@
 import { precompiled } from '../db/precompiled.js';
 import { recordChanges } from '../live/changes.js';
 
-const BATCH = 200;
+const BATCH = 1000;
 
 /** Marks these users' plans as lapsed where they have run out, and pauses their offers. */
 export async function lapsePlans(tx, userIds, now) {
