@@ -1,6 +1,7 @@
 import { distanceMetres } from '../../rules/geo.js';
 import { beginsWords, searchWords } from '../../rules/search.js';
 import { findableWords, isKindWord, nameKey, readingsOf } from './addressWords.js';
+import { groupNamesakes } from './namedPlaces.js';
 
 export const MAX_PLACES = 10;
 
@@ -9,16 +10,17 @@ const PREFIX_LENGTH = 3;
 
 const ownKey = (words) => words.filter((word) => !isKindWord(word)).join(' ');
 
-function toEntry(place) {
-  const words = searchWords(place.name);
-  const nameWords = findableWords(place.name);
+/** Places with one name and the same districts share an entry: a country has few names for many streets. */
+function toEntry(places) {
+  const [{ name, districts }] = places;
+  const words = searchWords(name);
+  const nameWords = findableWords(name);
   return {
-    place,
-    label: [place.name, place.beside, ...place.districts].filter(Boolean).join(', '),
+    places,
     key: nameKey(words),
     ownKey: ownKey(words),
     nameWords,
-    allWords: [...nameWords, ...place.districts.flatMap(findableWords)],
+    allWords: [...nameWords, ...districts.flatMap(findableWords)],
   };
 }
 
@@ -59,22 +61,28 @@ function bestMatches(candidates, typed, near) {
   for (const entry of candidates) {
     const rank = rankOf(entry);
     if (rank == null) continue;
-    const match = { entry, rank, remoteness: near ? distanceMetres(near, entry.place) : -entry.place.size };
-    if (best.length === MAX_PLACES && compareMatches(match, best.at(-1)) >= 0) continue;
-    best.push(match);
-    best.sort(compareMatches).splice(MAX_PLACES);
+    for (const place of entry.places) {
+      const match = { place, rank, remoteness: near ? distanceMetres(near, place) : -place.size };
+      if (best.length === MAX_PLACES && compareMatches(match, best.at(-1)) >= 0) continue;
+      best.push(match);
+      best.sort(compareMatches).splice(MAX_PLACES);
+    }
   }
-  return best.map((match) => match.entry);
+  return best.map((match) => match.place);
 }
 
-const toResult = ({ label, place: { lat, lon, bounds } }) => ({ label, lat, lon, ...(bounds && { bounds }) });
+function toResult(place) {
+  const { name, districts, lat, lon, bounds } = place;
+  const label = [name, place.streetBeside?.(place), ...districts].filter(Boolean).join(', ');
+  return { label, lat, lon, ...(bounds && { bounds }) };
+}
 
 /**
  * Returns `search({ q, near })` over `namedPlaces`. The closest match of the name comes first;
  * among equals the nearest does, or without `near` the largest.
  */
 export function createGeocoder(places) {
-  const shelves = fileByPrefix(places.map(toEntry));
+  const shelves = fileByPrefix(groupNamesakes(places).map(toEntry));
   const shelfFor = (word) => shelves.get(word.slice(0, PREFIX_LENGTH)) ?? [];
 
   return function search({ q, near }) {

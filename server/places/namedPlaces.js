@@ -15,24 +15,37 @@ function toSpot({ name, geometry }) {
   return { name, box, position: innerPosition(geometry), isArea: true };
 }
 
-/** Gives each of a district's namesakes a nearby street of its own, as `beside`, to be told apart by. */
-function tellNamesakesApart(places, streets) {
-  const index = indexBoxes(streets.map(({ position }) => position));
-  for (const namesakes of groupBy(places, ({ name, districts }) => [name, ...districts].join())) {
-    if (namesakes.length === 1) continue;
-    const taken = new Set([namesakes[0].name]);
-    for (const place of namesakes) {
+export const groupNamesakes = (places) =>
+  groupBy(places, ({ name, districts }) => [name, ...districts].join());
+
+/** Maps each of a district's namesakes to the name of a nearby street of its own. */
+function streetsBeside(namesakes, streets, index) {
+  const taken = new Set([namesakes[0].name]);
+  return new Map(
+    namesakes.map((place) => {
       const neighbours = index
         .neighbors(place.lon, place.lat, NEIGHBOURS_TRIED, NEIGHBOUR_REACH_DEGREES)
         .map((found) => streets[found])
         .filter(({ name }) => !taken.has(name));
-      place.beside = (neighbours.find((street) => street.isMajor) ?? neighbours[0])?.name;
-      taken.add(place.beside);
-    }
+      const name = (neighbours.find((street) => street.isMajor) ?? neighbours[0])?.name;
+      taken.add(name);
+      return [place, name];
+    }),
+  );
+}
+
+/** Gives namesakes a `streetBeside(place)` to be told apart by. Few are ever shown, so it is found when asked. */
+function tellNamesakesApart(places, streets) {
+  const index = indexBoxes(streets.map(({ position }) => position));
+  for (const namesakes of groupNamesakes(places)) {
+    if (namesakes.length === 1) continue;
+    let names;
+    const streetBeside = (place) => (names ??= streetsBeside(namesakes, streets, index)).get(place);
+    for (const place of namesakes) place.streetBeside = streetBeside;
   }
 }
 
-/** Every named street, district, park and settlement, as { name, beside, districts, lat, lon, size, bounds }. */
+/** Every named street, district, park and settlement, as { name, districts, lat, lon, size, bounds, streetBeside }. */
 export function namedPlaces(features) {
   const districtsAt = createDistrictFinder(features);
   const streets = wholeStreets(features, districtsAt);

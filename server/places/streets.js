@@ -64,8 +64,10 @@ export function wholeStreets(features, districtsAt) {
     .flatMap(({ kind, name, geometry }) =>
       partsOf(geometry).map((line) => ({ name, kind, line, box: boxAround(line) })),
     );
-  return groupBy(namedPieces, ({ name }) => nameKey(searchWords(name)))
-    .flatMap((pieces) => joinPieces(pieces, districtsAt))
+  // Each spelling is read once, however many pieces have it.
+  const bySpelling = groupBy(namedPieces, ({ name }) => name);
+  return groupBy(bySpelling, ([{ name }]) => nameKey(searchWords(name)))
+    .flatMap((spellings) => joinPieces(spellings.flat(), districtsAt))
     .map((pieces) => {
       const box = joinBoxes(pieces.map((piece) => piece.box));
       // Where the pieces spell the name differently, the longest spelling is the unabbreviated one.
