@@ -7,32 +7,13 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import {
-  ON_POSTGRES,
-  ON_SQLITE,
-  POSTGRES_URL,
-  createTestDatabase,
-  temporaryDatabaseFile,
-} from '../testing/databases.js';
+import { ON_POSTGRES, ON_SQLITE, POSTGRES_URL } from '../testing/databases.js';
 import { temporaryFolder } from '../testing/folders.js';
 import { openDatabase } from './database.js';
 import { locking } from './engines.js';
 import { isDatabaseUnavailable } from './faults.js';
 import { openPostgres } from './postgres.js';
-
-async function databaseFor(t) {
-  const { url, drop } = await createTestDatabase(temporaryDatabaseFile());
-  const db = await openDatabase(url);
-  t.after(() => db.close().then(drop));
-  return { db, url };
-}
-
-const addFact = (tx, name) => tx.insertInto('facts').values({ name, value: '' }).execute();
-
-async function factsIn(db) {
-  const rows = await db.read.selectFrom('facts').select('name').orderBy('name').execute();
-  return rows.map(({ name }) => name);
-}
+import { addFact, databaseFor, factsIn } from './testing/facts.js';
 
 /** Takes SQLite's write lock as an import in another process does. Returns what releases it. */
 function holdWriteLock(path) {
