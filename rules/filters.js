@@ -3,7 +3,7 @@ import { beginsWords, searchWords } from './search.js';
 import { walkMinutes } from './walk.js';
 
 /** The words that `q` is matched against. */
-export const offerWords = (offer, cafe) => searchWords(`${offer.title} ${cafe.name}`);
+const offerWords = (offer, cafe) => searchWords(`${offer.title} ${cafe.name}`);
 
 /** Whether an offer, `metres` away, passes { category, payment, openNow, maxWalk, q }. */
 export function passesFilters({ offer, cafe, metres }, filters, now) {

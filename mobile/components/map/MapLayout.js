@@ -38,9 +38,9 @@ export function MapLayout({
   const tabBarClearance = useTabBarClearance();
   const [cardsHeight, setCardsHeight] = useState(0);
   const hasCardsForSheet = Boolean(chosenPin) && !isWide;
-  const cardsPlace = isWide
+  const { width: cardsWidth, ...cardsPlace } = isWide
     ? { left: SIDE_COLUMN_WIDTH + space.lg, width: SIDE_COLUMN_WIDTH - 2 * space.xxl, bottom: space.xxl }
-    : { left: space.lg, right: space.lg, bottom: tabBarClearance };
+    : { left: space.lg, width: frame.width - 2 * space.lg, bottom: tabBarClearance };
   return (
     <View style={styles.screen}>
       <Veil isVeiled={isSearching && !isWide} style={StyleSheet.absoluteFill}>
@@ -64,6 +64,7 @@ export function MapLayout({
           key={chosenPin.id}
           pin={chosenPin}
           rows={scene.rows}
+          width={cardsWidth}
           onHeight={setCardsHeight}
           onClose={onDropPin}
           style={cardsPlace}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -39,24 +38,16 @@ function Heading({ pin, entries, isPending }) {
 }
 
 /** The chosen pin's offers, as cards that swipe sideways. */
-export function PinCards({ pin, rows, onClose, onHeight, style }) {
+export function PinCards({ pin, rows, width, onClose, onHeight, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { space } = useTheme();
   const openOffer = useOpenOffer();
   const { entries, isPending } = usePinOffers(pin, rows);
-  const [width, setWidth] = useState(0);
   const cardWidth = width - 2 * space.md - (entries.length > 1 ? PEEK : 0);
   useBackToClose(onClose);
 
-  const measure = ({ nativeEvent: { layout } }) => {
-    // Under another screen it has no size.
-    if (layout.width === 0) return;
-    setWidth(layout.width);
-    onHeight(layout.height);
-  };
-
-  const renderCard = ({ item: { offer, cafe } }) => (
+  const toCard = ({ item: { offer, cafe } }) => (
     <OfferRow
       offer={offer}
       cafe={cafe}
@@ -67,7 +58,11 @@ export function PinCards({ pin, rows, onClose, onHeight, style }) {
   );
 
   return (
-    <View testID="pin-cards" style={[styles.panel, style]} onLayout={measure}>
+    <View
+      testID="pin-cards"
+      style={[styles.panel, { width }, style]} // Under another screen it has no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
+    >
       <View style={styles.heading}>
         <Heading pin={pin} entries={entries} isPending={isPending} />
         <OfflineTag maxScale={1} />
@@ -79,18 +74,17 @@ export function PinCards({ pin, rows, onClose, onHeight, style }) {
             {isPending ? <OfferRowSkeleton /> : <Text color="muted">{t('cafe.noDeals')}</Text>}
           </View>
         )}
-        {width > 0 && (
-          <FlatList
-            horizontal
-            data={entries}
-            keyExtractor={({ offer }) => offer.id}
-            renderItem={renderCard}
-            snapToInterval={cardWidth + space.sm}
-            decelerationRate="fast"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.cards}
-          />
-        )}
+        <FlatList
+          horizontal
+          data={entries}
+          keyExtractor={({ offer }) => offer.id}
+          renderItem={toCard}
+          initialNumToRender={2}
+          snapToInterval={cardWidth + space.sm}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.cards}
+        />
       </ScrollView>
     </View>
   );

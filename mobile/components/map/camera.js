@@ -17,7 +17,7 @@ export const clampZoom = (zoom) => Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
 export const focusOf = ({ width, height, top, bottom }) => ({ x: width / 2, y: (top + height - bottom) / 2 });
 
 /** The box of what lies within so many points of the focus. */
-export function boxAround(camera, { side, above, below }) {
+function boxAround(camera, { side, above, below }) {
   const world = worldPoints(camera.zoom);
   const lon = (points) => wrapLongitude(xToLon(lonToX(camera.lon) + points / world));
   const lat = (points) => yToLat(latToY(camera.lat) + points / world);

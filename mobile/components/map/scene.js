@@ -15,7 +15,7 @@ const differsOnlyInCategory = (reply, filters) =>
 
 const isUncut = (reply) => reply.offers.length < LIST_LIMIT || reply.total === reply.offers.length;
 
-export const isSameView = (a, b) => Boolean(a && b) && a.box.every((edge, index) => edge === b.box[index]);
+const isSameView = (a, b) => Boolean(a && b) && a.box.every((edge, index) => edge === b.box[index]);
 
 /** The reply's entries that have ended, closed or fallen out of reach since it was made. */
 function droppedFrom(reply, context) {

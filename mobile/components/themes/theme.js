@@ -37,15 +37,15 @@ const shadows = (...edge) => ({
 // A shadow is lost on a dark ground, so a hairline shows what floats.
 const DARK_EDGE = '0 0 0 1px rgba(255, 255, 255, 0.12)';
 
-export const lightTheme = { ...tokens, isDark: false, colors: lightColors, shadow: shadows() };
-export const darkTheme = { ...tokens, isDark: true, colors: darkColors, shadow: shadows(DARK_EDGE) };
+const LIGHT = { ...tokens, isDark: false, colors: lightColors, shadow: shadows() };
+const DARK = { ...tokens, isDark: true, colors: darkColors, shadow: shadows(DARK_EDGE) };
 
-export const useTheme = () => (useColorScheme() === 'dark' ? darkTheme : lightTheme);
+export const useTheme = () => (useColorScheme() === 'dark' ? DARK : LIGHT);
 
 /** Turns `(theme) => styles` into a hook that gives the styles for the current theme. */
 export function themedStyles(describe) {
-  const light = StyleSheet.create(describe(lightTheme));
-  const dark = StyleSheet.create(describe(darkTheme));
+  const light = StyleSheet.create(describe(LIGHT));
+  const dark = StyleSheet.create(describe(DARK));
   return function useStyles() {
     return useTheme().isDark ? dark : light;
   };

@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -19,7 +19,7 @@ function Background({ style }) {
 }
 
 /** The list on a sheet that rests over the lower part of the map, and drags up to the chips. */
-export function OfferSheet({ frame, scene, moves, onRaised }) {
+export const OfferSheet = memo(function OfferSheet({ frame, scene, moves, onRaised }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useRef(null);
@@ -92,7 +92,7 @@ export function OfferSheet({ frame, scene, moves, onRaised }) {
       />
     </BottomSheet>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, radius, shadow, space }) => ({
   background: {
