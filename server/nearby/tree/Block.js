@@ -53,6 +53,12 @@ export class Block {
     this.words = new OfferWords(wordLists);
   }
 
+  /** `indexed` is one of `offers`. */
+  copyEndOf(indexed) {
+    this.#termRows[this.offers.indexOf(indexed) * TERM_COLUMNS + ENDS_AT] = indexed.endsAt;
+    this.changesAt = -Infinity;
+  }
+
   moveTo(now) {
     this.kinds = 0;
     this.openKinds = 0;

@@ -23,14 +23,21 @@ export class CafeIndex {
 
   /** Adds or replaces a café, with all its offers. */
   putCafe(row, offerRows) {
+    const held = this.#cafes.get(row.id);
+    const cafe = held?.amend(row, offerRows, this.vocabulary) ? held : this.#replaceCafe(row, offerRows);
+    cafe.version = ++this.version;
+    this.#cafes.delete(cafe.id);
+    this.#cafes.set(cafe.id, cafe);
+  }
+
+  #replaceCafe(row, offerRows) {
     this.removeCafe(row.id);
     const { vocabulary } = this;
-    const schedule = this.#scheduleFor(row.hours);
-    const cafe = new IndexedCafe(row, { schedule, vocabulary, version: ++this.version });
+    const cafe = new IndexedCafe(row, { schedule: this.#scheduleFor(row.hours), vocabulary });
     cafe.putOffers(offerRows, vocabulary);
-    this.#cafes.set(cafe.id, cafe);
     vocabulary.addCafe(cafe);
     this.#root.add(cafe);
+    return cafe;
   }
 
   hasCafe(id) {
@@ -56,7 +63,7 @@ export class CafeIndex {
   /** Offers of a café that is not here, being suspended, are left out. */
   putOffers(cafeId, rows, forgetUntil) {
     const cafe = this.#cafes.get(cafeId);
-    if (!cafe || rows.every((row) => cafe.overwriteOffer(row, this.vocabulary))) return;
+    if (!cafe || rows.every((row) => cafe.amendOffer(row, this.vocabulary))) return;
     this.vocabulary.removeCafe(cafe);
     cafe.putOffers(rows, this.vocabulary, forgetUntil);
     this.vocabulary.addCafe(cafe);

@@ -28,7 +28,17 @@ class World {
   putCafe(id, fields) {
     const row = cafeRow({ ...fields, id, status: 'active' });
     const rows = fields.offers.map((offer, place) => offerRow({ ...offer, id: `${id}-${place}` }, id));
-    this.#cafes.set(id, { cafe: toPublicCafe(row), rows });
+    this.#put(row, rows);
+  }
+
+  /** Puts the café as it was, with only its first offers. */
+  keepOffers(id, count) {
+    const held = this.#cafes.get(id);
+    if (held) this.#put(held.row, held.rows.slice(0, count));
+  }
+
+  #put(row, rows) {
+    this.#cafes.set(row.id, { row, cafe: toPublicCafe(row), rows });
     this.index.putCafe(row, rows);
   }
 
@@ -63,6 +73,7 @@ const edits = fc.oneof(
   // Some change the length of the JSON, and some leave it.
   fc.record({ totalUses: fc.constantFrom(5, 10, 14), usesClaimed: fc.nat(5) }),
   fc.record({ title: fc.constantFrom('Latte', 'Kekik') }),
+  fc.record({ status: fc.constantFrom('live', 'paused') }),
   offers.map(({ startsAt }) => ({ startsAt })),
   offers.map(({ endsAt }) => ({ endsAt })),
   offers,
@@ -72,6 +83,7 @@ const events = (lattice) =>
   fc.oneof(
     fc.tuple(ids, cafes(lattice)).map((values) => (world) => world.putCafe(...values)),
     ids.map((id) => (world) => world.removeCafe(id)),
+    fc.tuple(ids, fc.nat(3)).map((values) => (world) => world.keepOffers(...values)),
     fc.constantFrom(1, HOUR, -HOUR, DAY).map((millis) => (world) => (world.now += millis)),
     {
       arbitrary: fc.tuple(ids, edits).map((values) => (world) => world.editFirstOffer(...values)),

@@ -32,7 +32,7 @@ class IndexedOffer extends ListItem {
 
 /** An active café. Its `offers`, in a reply's order, are those that only time can keep from being visible. */
 export class IndexedCafe extends ListItem {
-  constructor(row, { schedule, vocabulary, version }) {
+  constructor(row, { schedule, vocabulary }) {
     const cafe = toPublicCafe(row);
     super(cafe);
     const spot = spotOf(row);
@@ -44,7 +44,7 @@ export class IndexedCafe extends ListItem {
     this.words = vocabulary.idsOf(row.name);
     this.payments = paymentBits(cafe.paymentOptions);
     this.schedule = schedule;
-    this.version = version;
+    this.version = 0;
     this.offers = [];
     this.leaf = null;
   }
@@ -57,12 +57,33 @@ export class IndexedCafe extends ListItem {
     this.offers = kept.concat(added).sort(compareEquallyNear);
   }
 
-  /** Most claims only change a digit of the JSON, which needs no work on the tree. Returns whether that did. */
-  overwriteOffer(row, vocabulary) {
+  /**
+   * Takes in the café and all its offers without packing its leaf again, and returns whether it could.
+   * It can if the café is the same, and each offer is either gone or one that `amendOffer` takes.
+   */
+  amend(row, offerRows, vocabulary) {
+    if (!this.hasSameBytesAs(new ListItem(toPublicCafe(row)))) return false;
+    const kept = new Set(offerRows.map(({ id }) => id));
+    for (const offer of this.offers) if (!kept.has(offer.id)) this.#withdraw(offer);
+    return offerRows.every((offerRow) => this.amendOffer(offerRow, vocabulary));
+  }
+
+  /** The same for one offer. It can if the offer is hidden, or differs only in digits, as after most claims. */
+  amendOffer(row, vocabulary) {
     const held = this.offers.find(({ id }) => id === row.id);
-    if (!held || !isVisibleWhileItRuns(row)) return false;
+    if (!isVisibleWhileItRuns(row)) {
+      if (held) this.#withdraw(held);
+      return true;
+    }
+    if (!held) return false;
     const fresh = new IndexedOffer(row, vocabulary);
     return fresh.passesSameFiltersAs(held) && held.overwriteWith(fresh);
+  }
+
+  /** It stays, as an offer that has always been over, until the next `putOffers`. */
+  #withdraw(offer) {
+    offer.endsAt = -Infinity;
+    this.leaf.markEnded(offer);
   }
 
   allWords() {

@@ -1,7 +1,9 @@
+const bytesOf = ({ memory, from, to }) => new Uint8Array(memory, from, to - from);
+
 /** Returns where the copy ends. `Buffer.copy` does the same, but first asks V8 for the memory, which is slow. */
-export function copyBytes({ memory, from, to }, target, start) {
-  target.set(new Uint8Array(memory, from, to - from), start);
-  return start + to - from;
+export function copyBytes(run, target, start) {
+  target.set(bytesOf(run), start);
+  return start + run.to - run.from;
 }
 
 /** A comma and a value's JSON, as bytes of an ArrayBuffer that become part of a reply by copying alone. */
@@ -13,10 +15,14 @@ export class ListItem {
     this.to = this.from + bytes.length;
   }
 
+  hasSameBytesAs(other) {
+    return Buffer.compare(bytesOf(this), bytesOf(other)) === 0;
+  }
+
   /** Takes the other's bytes in place of its own, if they are as many. Returns whether it did. */
   overwriteWith(other) {
     const fits = other.to - other.from === this.to - this.from;
-    if (fits) copyBytes(other, new Uint8Array(this.memory), this.from);
+    if (fits) bytesOf(this).set(bytesOf(other));
     return fits;
   }
 

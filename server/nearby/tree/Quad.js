@@ -68,6 +68,16 @@ export class Quad {
   /** Has the next `moveTo` copy this leaf's cafés again. */
   markChanged() {
     this.block = null;
+    this.#markStale();
+  }
+
+  /** Takes in the new `endsAt` of one of this leaf's offers. */
+  markEnded(offer) {
+    this.block?.copyEndOf(offer);
+    this.#markStale();
+  }
+
+  #markStale() {
     for (let quad = this; quad; quad = quad.#parent) quad.changesAt = -Infinity;
   }
 
