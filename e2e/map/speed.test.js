@@ -97,6 +97,20 @@ test('rows that a walk re-sorts stand in the page in the order shown', async ({ 
   await expect(row(page, 'East')).toBeFocused();
 });
 
+test('a browser that is never idle still mounts rows past the edge of the list', async ({
+  server,
+  openApp,
+}) => {
+  const prepare = (page) => page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  const page = await openLongList(server, openApp, { prepare });
+  await button(page, 'Show more of the list').tap();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    expect((await rowTops(page))[0]).toBeLessThan(-3000);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+});
+
 for (const [layout, viewport] of Object.entries({
   sheet: { width: 390, height: 844 },
   'side column': { width: 1920, height: 1080 },
