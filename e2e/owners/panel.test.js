@@ -125,6 +125,19 @@ test('an offline publish keeps what was typed, and trying again makes one offer'
   expect(await offersOf(server, cafe)).toHaveLength(1);
 });
 
+test('a first save whose reply is lost, tried again, leaves one draft', async ({ server, openAs }) => {
+  const cafe = await server.addCafe();
+  const page = await openAs(cafe.owner, '/app/offer-editor');
+  await fillIn(page, BROWNIE);
+  await page.route('**/offers', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Save draft').click();
+  await expect(shown(page, "You're offline — try again")).toBeVisible();
+  await fillIn(page, { Title: 'Warm brownie' });
+  await button(page, 'Save draft').click();
+  await expect(card(page, 'Warm brownie')).toContainText('Draft');
+  expect(await offersOf(server, cafe)).toHaveLength(1);
+});
+
 test('a title that is too long names the limit as it is typed', async ({ server, openAs }) => {
   const page = await openAs((await server.addCafe()).owner, '/app/offer-editor');
   await fillIn(page, { Title: 'x'.repeat(61) });

@@ -21,12 +21,14 @@ export const {
       transformResponse: ({ offers }) => offers.sort((a, b) => hasEnded(a) - hasEnded(b)),
       providesTags: ['Panel'],
     }),
-    /** Takes what the editor's schema gives, with an `id` if the offer exists. */
+    /** Takes what the editor's schema gives, with an `id` if the offer exists, or else a `draftId` for it. */
     saveOffer: build.mutation({
-      query: ({ id, ...offer }) => ({
-        ...(id ? { url: offerPath(id), method: 'PATCH' } : { url: '/offers', method: 'POST' }),
-        data: { ...offer, startsAt: toIso(offer.startsAt), endsAt: toIso(offer.endsAt) },
-      }),
+      query({ id, draftId, ...offer }) {
+        const data = { ...offer, startsAt: toIso(offer.startsAt), endsAt: toIso(offer.endsAt) };
+        return id
+          ? { url: offerPath(id), method: 'PATCH', data }
+          : { url: '/offers', method: 'POST', data: { ...data, draftId } };
+      },
       transformResponse: ({ offer }) => offer,
       ...CHANGES_OFFERS,
     }),

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
@@ -26,7 +27,8 @@ function OfferForm({ title, offer, original, navigation }) {
   const form = useCheckedForm(offerFormSchema(now), startValues);
   const [saveOffer] = useSaveOfferMutation();
   const [stepOffer] = useStepOfferMutation();
-  // Set by a first save too, so that a publish which fails and is tried again makes no second offer.
+  // Whichever reply is lost, trying again makes no second offer: `draftId` covers the first save, and `id` the rest.
+  const [draftId] = useState(() => nanoid());
   const [id, setId] = useState(offer?.id);
   const [toConfirm, setToConfirm] = useState(null);
   const isPublished = Boolean(offer) && offer.status !== 'draft';
@@ -34,7 +36,7 @@ function OfferForm({ title, offer, original, navigation }) {
   const saveAndLeave = (publishes) =>
     form.submit(async (values) => {
       setToConfirm(null);
-      const saved = await saveOffer({ ...values, id }).unwrap();
+      const saved = await saveOffer({ ...values, id, draftId }).unwrap();
       setId(saved.id);
       if (publishes) await stepOffer({ id: saved.id, step: 'publish' }).unwrap();
       showMessage(t(publishes ? 'editor.published' : 'form.saved'));
