@@ -1,6 +1,6 @@
 import { expectNoSeriousAxeFindings } from '../support/accessibility.js';
 import { expect, test } from '../support/test.js';
-import { button, customerScene, savedText, shown, tab } from './scene.js';
+import { button, customerScene, SAVED_FAVOURITE, savedText, shown, tab } from './scene.js';
 import { signedInAs, signInByMail } from './signIn.js';
 
 const GUEST = 'You are browsing as a guest';
@@ -87,12 +87,14 @@ for (const [way, leave] of Object.entries(WAYS_TO_LEAVE)) {
     await follow();
     const page = await open('/app/profile');
     await expect.poll(() => savedText(page)).toContain(value);
+    await expect.poll(() => savedText(page)).toMatch(SAVED_FAVOURITE);
 
     await leave(page, server, user);
     await expect(shown(page, GUEST)).toBeVisible();
     for (const secret of [value, user.token, user.email]) {
       await expect.poll(() => savedText(page)).not.toContain(secret);
     }
+    await expect.poll(() => savedText(page)).not.toMatch(SAVED_FAVOURITE);
     await tab(page, 'Favourites').click();
     await expect(shown(page, 'Tap the heart on a café to follow it.')).toBeVisible();
     expect((await server.call('GET', '/me', { as: user })).status).toBe(401);

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
 import { expectNoSeriousAxeFindings } from '../support/accessibility.js';
 import { expect, test } from '../support/test.js';
-import { button, customerScene, savedText, shown, socketSwitch, tab } from './scene.js';
+import { button, customerScene, SAVED_FAVOURITE, savedText, shown, socketSwitch, tab } from './scene.js';
 
 const EMPTY = 'Tap the heart on a café to follow it.';
 
@@ -107,4 +107,18 @@ test('a heart that cannot be saved says so and goes back', async ({ server, open
   await button(page, 'Follow Martı Kahve').click();
   await expect(shown(page, "You're offline — try again")).toBeVisible();
   await expect(button(page, 'Follow Martı Kahve')).toBeVisible();
+});
+
+test('favourites show after a restart with the server out of reach', async ({ server, openApp }) => {
+  const { open, follow } = await customerScene(server, openApp);
+  await follow();
+  const page = await open('/app/favourites');
+  await expect.poll(() => savedText(page)).toMatch(SAVED_FAVOURITE);
+
+  await page.route(
+    (url) => url.pathname === '/favourites',
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(button(page, 'Unfollow Martı Kahve')).toBeVisible();
 });

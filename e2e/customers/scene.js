@@ -52,3 +52,6 @@ export function socketSwitch() {
 
 /** Everything that the app has saved on the device, as one text. */
 export const savedText = (page) => page.evaluate(() => JSON.stringify(localStorage));
+
+/** Finds the scene's café among the favourites in `savedText`. */
+export const SAVED_FAVOURITE = /cafe-deals\.favourites[^}]*Martı Kahve/;

@@ -1,12 +1,17 @@
 import { useSelector } from 'react-redux';
 import { showError } from '../components/Toasts';
 import { useFavouritesQuery, useSetFavouriteMutation } from '../redux/api/favourites';
+import { selectSavedFavourites } from '../redux/slices/favourites.slice';
 import { selectIsSignedIn } from '../redux/slices/session.slice';
 
-/** { cafes, error, refetch, setFavourite }. `setFavourite(cafe, isFavourite)` resolves to whether it was saved. */
+/**
+ * { cafes, error, refetch, setFavourite }: the saved cafés until the server answers, or null with none saved.
+ * `setFavourite(cafe, isFavourite)` resolves to whether it was saved.
+ */
 export function useFavourites() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const { currentData: cafes, error, refetch } = useFavouritesQuery(undefined, { skip: !isSignedIn });
+  const saved = useSelector(selectSavedFavourites);
+  const { currentData, error, refetch } = useFavouritesQuery(undefined, { skip: !isSignedIn });
   const [save] = useSetFavouriteMutation();
 
   async function setFavourite(cafe, isFavourite) {
@@ -15,5 +20,5 @@ export function useFavourites() {
     return !result.error;
   }
 
-  return { cafes, error, refetch, setFavourite };
+  return { cafes: currentData ?? saved, error, refetch, setFavourite };
 }

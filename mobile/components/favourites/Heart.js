@@ -6,8 +6,8 @@ import { RoundButton } from '../RoundButton';
 export function Heart({ cafe }) {
   const { t } = useTranslation();
   const signInFirst = useSignInFirst();
-  const { cafes = [], setFavourite } = useFavourites();
-  const isFavourite = cafes.some(({ id }) => id === cafe.id);
+  const { cafes, setFavourite } = useFavourites();
+  const isFavourite = Boolean(cafes?.some(({ id }) => id === cafe.id));
   return (
     <RoundButton
       icon={isFavourite ? 'heart' : 'heart-outline'}

@@ -1,4 +1,6 @@
+import { favouritesReceived } from '../slices/favourites.slice';
 import { api } from './api';
+import { onReply } from './onReply';
 
 export const { useFavouritesQuery, useSetFavouriteMutation } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -6,6 +8,7 @@ export const { useFavouritesQuery, useSetFavouriteMutation } = api.injectEndpoin
       query: () => '/favourites',
       transformResponse: ({ cafes }) => cafes,
       providesTags: ['Favourites'],
+      onQueryStarted: onReply(favouritesReceived),
     }),
     /** Takes { cafe, isFavourite }. The change shows at once, and is taken back if it fails. */
     setFavourite: build.mutation({

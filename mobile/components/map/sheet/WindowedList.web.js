@@ -11,10 +11,6 @@ const FIRST_ROWS = 4;
 /** In heights of the list: what is in sight, and half as much on either side. */
 const WINDOW = 2;
 
-// With no deadline, lists grow only while the browser is idle, and a busy one stays at its first rows.
-const WORK_SLICE_MS = 10;
-InteractionManager.setDeadline(WORK_SLICE_MS);
-
 export const WindowedList = (props) => (
   <FlatList initialNumToRender={FIRST_ROWS} windowSize={WINDOW} {...props} />
 );
