@@ -111,6 +111,16 @@ test('a browser that is never idle still mounts rows past the edge of the list',
   }).toPass({ intervals: [200], timeout: 30_000 });
 });
 
+test('one long scroll goes all its way, past the rows that were mounted', async ({ server, openApp }) => {
+  const page = await openLongList(server, openApp, { viewport: { width: 1280, height: 800 } });
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(async () => (await rowTops(page))[0]).toBeLessThan(-4500);
+  await expect
+    .poll(async () => (await rowTops(page)).filter((top) => top > 200 && top < 700).length)
+    .toBeGreaterThan(3);
+});
+
 for (const [layout, viewport] of Object.entries({
   sheet: { width: 390, height: 844 },
   'side column': { width: 1920, height: 1080 },

@@ -10,7 +10,14 @@ InteractionManager.setDeadline(50);
 const FIRST_ROWS = 4;
 /** In heights of the list: what is in sight, and half as much on either side. */
 const WINDOW = 2;
+/** FlatList leaves no room for rows that it has never measured, which would cut a fling short. */
+const LEAST_ROW_HEIGHT = 88;
 
 export const WindowedList = (props) => (
-  <FlatList initialNumToRender={FIRST_ROWS} windowSize={WINDOW} {...props} />
+  <FlatList
+    initialNumToRender={FIRST_ROWS}
+    windowSize={WINDOW}
+    contentContainerStyle={{ minHeight: props.data.length * LEAST_ROW_HEIGHT }}
+    {...props}
+  />
 );
