@@ -5,6 +5,7 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { MODA } from '../testing/deals';
 import { BLOCKED, gps, locationAt } from '../testing/locationStandIn';
 import release from '../testing/releases/1.0.0.json';
+import additions from '../testing/releases/1.1.0.json';
 import { answerRequests } from '../testing/render';
 import {
   after,
@@ -20,7 +21,7 @@ import { selectShownPushIds } from './slices/pushes.slice';
 import { selectIsSignedIn, signedIn } from './slices/session.slice';
 
 // 1.0.0.json is what that release saved for a signed-in customer whose phone is five minutes slow.
-// Never edit it: a later release opens it through migrations.
+// 1.1.0.json is what the next one added. Never edit them: a later release opens them through migrations.
 
 const SESSION_KEY = 'cafe-deals.session';
 const TOKEN = 'Abu9sbzmgEr3_lkkY_PPc2ESfIaIrnf2Uh0ij222qoo';
@@ -71,6 +72,15 @@ describe('with no server, the state that 1.0.0 saved', () => {
     expect(screen.getByText('3WCRPU')).toBeTruthy();
     expect(screen.getByRole('timer')).toHaveTextContent(/^26:5\d$/);
   });
+});
+
+test('with no server, the favourites that 1.1.0 saved show', async () => {
+  gps.permission = BLOCKED;
+  await restore();
+  await AsyncStorage.multiSet(Object.entries(additions.asyncStorage));
+  await launch();
+  await after(() => fireEvent.press(screen.getByRole('tab', { name: 'Favourites' })));
+  expect(screen.getByRole('button', { name: 'Unfollow Martı Kahve' })).toBeTruthy();
 });
 
 test('the token is saved only in the secure store', async () => {
