@@ -17,6 +17,10 @@ const forPlatform = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
+  // Metro takes this from source, whose gestures Babel can turn into worklets.
+  moduleNameMapper: {
+    'gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transform: {
