@@ -1,3 +1,5 @@
+import { importMap } from '../../server/importing/importMap.js';
+import { mapFile, street } from '../../server/importing/testing/files.js';
 import {
   addDeals,
   chip,
@@ -10,6 +12,8 @@ import {
   walkTo,
 } from '../support/mapPage.js';
 import { expect, test } from '../support/test.js';
+
+const NOT_LOADED = 'The map has not loaded. Trying again…';
 
 test.beforeEach(({ server }) => addDeals(server, fromModa(0, 307), { title: 'Latte' }));
 
@@ -56,3 +60,40 @@ test('with no WebGL at all it says so, and the list still works', async ({ openA
   await chip(page, 'Coffee').tap();
   await expectRows(page, ['Latte']);
 });
+
+for (const [part, pattern] of Object.entries({
+  script: /maplibre-gl-\w{32}\.js/,
+  worker: /maplibre-gl-worker/,
+  tiles: /\/tiles\//,
+})) {
+  test(`after losing its ${part} to a bad connection, the map gets its streets by itself`, async ({
+    server,
+    openApp,
+  }) => {
+    await importMap(
+      server.db,
+      mapFile([
+        street('Moda Caddesi', [
+          [-200, 50],
+          [200, 50],
+        ]),
+      ]),
+    );
+    let lost;
+    const prepare = (page) => {
+      lost = page.context().waitForEvent('requestfailed', (request) => pattern.test(request.url()));
+      return page.context().route(pattern, (route) => route.abort());
+    };
+    const page = await openApp('/', { prepare });
+    await lost;
+    await expectRows(page, ['Latte']);
+    if (part !== 'tiles') await expect(shown(page, NOT_LOADED)).toBeInViewport();
+
+    // Only a working worker asks for tiles.
+    const tile = page.context().waitForEvent('response', (response) => /\/tiles\//.test(response.url()));
+    await page.context().unroute(pattern);
+    expect((await tile).ok()).toBe(true);
+    await expect(pins(page)).toBeInViewport();
+    await expect(shown(page, NOT_LOADED)).toBeHidden();
+  });
+}

@@ -1,5 +1,5 @@
-import { writeFile } from 'node:fs/promises';
 import { importMap } from '../../server/importing/importMap.js';
+import { district, mapFile, street } from '../../server/importing/testing/files.js';
 import {
   addDeals,
   API_REQUESTS,
@@ -13,47 +13,26 @@ import {
 } from '../support/mapPage.js';
 import { expect, test } from '../support/test.js';
 
-const position = (north, east) => [fromModa(north, east).lon, fromModa(north, east).lat];
-const feature = (properties, type, coordinates) => ({
-  type: 'Feature',
-  properties,
-  geometry: { type, coordinates },
-});
-
-const street = (name, north, fromEast, toEast) =>
-  feature({ highway: 'residential', name }, 'LineString', [
-    position(north, fromEast),
-    position(north, toEast),
-  ]);
-
-function district(name, south, north) {
-  const corners = [
-    [south, -2000],
-    [south, 2000],
-    [north, 2000],
-    [north, -2000],
-    [south, -2000],
-  ];
-  return feature({ boundary: 'administrative', admin_level: '6', name }, 'Polygon', [
-    corners.map((corner) => position(...corner)),
-  ]);
-}
-
 const TOWN = [
-  district('Kadıköy', -1000, 4000),
-  district('Üsküdar', 4000, 8000),
-  street('Moda Caddesi', 3000, -100, 0),
-  street('Moda Caddesi', 3000, 0, 100),
-  street('Moda Caddesi', 6000, -100, 100),
+  district('Kadıköy', [-2000, -1000, 2000, 4000]),
+  district('Üsküdar', [-2000, 4000, 2000, 8000]),
+  ...[
+    [-100, 0, 3000],
+    [0, 100, 3000],
+    [-100, 100, 6000],
+  ].map(([west, east, north]) =>
+    street('Moda Caddesi', [
+      [west, north],
+      [east, north],
+    ]),
+  ),
 ];
 
 const searchBox = (page) => page.getByRole('searchbox');
 const places = (page) => page.getByRole('group', { name: 'Streets and districts' }).getByRole('button');
 
-test.beforeEach(async ({ server }, testInfo) => {
-  const path = testInfo.outputPath('town.geojson');
-  await writeFile(path, JSON.stringify({ type: 'FeatureCollection', features: TOWN }));
-  await importMap(server.db, path);
+test.beforeEach(async ({ server }) => {
+  await importMap(server.db, mapFile(TOWN));
   await addDeals(server, { ...fromModa(100), name: 'Işık Kahve' }, { title: 'Latte' });
   await addDeals(server, fromModa(-150), { title: 'Çikolatalı brownie', category: 'dessert' });
   await addDeals(server, fromModa(6020), { title: 'On the far street' });

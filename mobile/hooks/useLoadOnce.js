@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { SECOND } from '../../rules/time.js';
-
-const RETRY_MS = 5 * SECOND;
+import { RETRY_MS } from '../config/retry';
 
 /** The data of a query that seldom changes, asked for again until it has come. */
 export function useLoadOnce(useQuery) {

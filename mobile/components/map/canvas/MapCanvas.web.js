@@ -33,9 +33,14 @@ function useBasemap(map) {
   const [styleCount, setStyleCount] = useState(0);
   useEffect(() => {
     if (!map) return undefined;
-    const loaded = map.on('style.load', () => setStyleCount((count) => count + 1));
-    map.setStyle(basemapStyle(basemap, colors.map), { diff: false });
-    return () => loaded.unsubscribe();
+    const restyle = () => map.setStyle(basemapStyle(basemap, colors.map), { diff: false });
+    const listeners = [
+      map.on('style.load', () => setStyleCount((count) => count + 1)),
+      // MapLibre would bring back the lines and colours as they were when WebGL was lost.
+      map.on('webglcontextrestored', restyle),
+    ];
+    restyle();
+    return () => listeners.forEach((listener) => listener.unsubscribe());
   }, [map, basemap, colors]);
   return { styleCount, attribution: basemap?.attribution };
 }
@@ -56,7 +61,7 @@ export function MapCanvas({
   const container = useRef(null);
   const wantedCamera = useRef(initialCamera);
   const isUserMoving = useRef(false);
-  const { map, Marker, hasFailed } = useMaplibre(container, wantedCamera, label);
+  const { map, Marker, problem } = useMaplibre(container, wantedCamera, label);
   const { styleCount, attribution } = useBasemap(map);
 
   useImperativeHandle(ref, () => ({
@@ -99,8 +104,6 @@ export function MapCanvas({
       map.on('moveend', () => settle()),
       map.on('movestart', (event) => startMove(event)),
       map.on('click', (event) => press(event)),
-      // A tile that fails offline is asked for again on the next move.
-      map.on('error', () => {}),
     ];
     return () => listeners.forEach((listener) => listener.unsubscribe());
   }, [map]);
@@ -109,9 +112,9 @@ export function MapCanvas({
     <View style={styles.ground}>
       <div ref={container} style={{ width: frame.width, height: frame.height, position: 'relative' }} />
       {map && <MapContext value={{ map, Marker, styleCount }}>{children}</MapContext>}
-      {hasFailed && (
+      {problem && (
         <Text color="muted" style={[styles.apology, { bottom: floor }]}>
-          {t('map.cannotDraw')}
+          {t(`map.${problem}`)}
         </Text>
       )}
       {map && attribution && (

@@ -1,6 +1,7 @@
-import { SERVER_URL } from '../../../config/server';
-
 // The browser's map, drawn from our own server's tiles. With no `glyphs`, labels use the page's font.
+
+/** Addresses that begin with this go to our own tile loader. */
+export const TILE_PROTOCOL = 'basemap';
 
 const LABEL_FONT = ['KanitRegular'];
 
@@ -35,7 +36,7 @@ export function basemapStyle(basemap, colors) {
   const ground = { id: 'ground', type: 'background', paint: { 'background-color': colors.land } };
   if (!basemap?.bounds) return { version: 8, sources: {}, layers: [ground] };
   const { bounds, maxzoom, version } = basemap;
-  const tiles = [`${SERVER_URL}/tiles/{z}/{x}/{y}?v=${version}`];
+  const tiles = [`${TILE_PROTOCOL}:///tiles/{z}/{x}/{y}?v=${version}`];
   return {
     version: 8,
     sources: { basemap: { type: 'vector', tiles, bounds, maxzoom } },

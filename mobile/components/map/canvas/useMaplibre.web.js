@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { wrapLongitude } from '../../../../rules/geo.js';
+import { keepLoading } from '../../../services/keepLoading';
 import { MAX_ZOOM, MIN_ZOOM } from '../camera';
+import { loadMaplibre } from './loadMaplibre.web';
 
 // MapLibre's world is 512 points wide at zoom 0, and ours is 256.
 export const toMaplibreCamera = ({ lat, lon, zoom }) => ({ center: [lon, lat], zoom: zoom - 1 });
@@ -11,12 +13,11 @@ export const cameraOf = (map) => ({ ...toPlace(map.getCenter()), zoom: map.getZo
 
 /**
  * Loads MapLibre after the first paint and puts a map in `container`.
- * Gives { map, Marker } once it stands, or { hasFailed } where it cannot be loaded or there is no WebGL.
+ * Gives { map, Marker } once it stands, or a `problem`: 'notLoaded' for now, or 'cannotDraw' with no WebGL.
  */
 export function useMaplibre(container, wantedCamera, label) {
   const [state, setState] = useState({});
   const create = useEffectEvent((maplibre) => {
-    maplibre.setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
     const map = new maplibre.Map({
       container: container.current,
       ...toMaplibreCamera(wantedCamera.current),
@@ -36,16 +37,19 @@ export function useMaplibre(container, wantedCamera, label) {
 
   useEffect(() => {
     let map;
-    let isGone = false;
-    import('maplibre-gl/dist/maplibre-gl.mjs')
-      .then((maplibre) => {
-        if (isGone) return;
-        map = create(maplibre);
-        setState({ map, Marker: maplibre.Marker });
-      })
-      .catch(() => setState({ hasFailed: true }));
+    const stopLoading = keepLoading(loadMaplibre, {
+      onLoad(maplibre) {
+        try {
+          map = create(maplibre);
+          setState({ map, Marker: maplibre.Marker });
+        } catch {
+          setState({ problem: 'cannotDraw' });
+        }
+      },
+      onFailure: () => setState({ problem: 'notLoaded' }),
+    });
     return () => {
-      isGone = true;
+      stopLoading();
       map?.remove();
     };
   }, []);

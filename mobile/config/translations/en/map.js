@@ -13,6 +13,7 @@ export const map = {
   cafesHere_one: '{{count}} café here',
   cafesHere_other: '{{count}} cafés here',
   cannotDraw: 'The map could not be drawn in this browser.',
+  notLoaded: 'The map has not loaded. Trying again…',
   cityCredit: 'IP Geolocation by DB-IP',
 };
 

@@ -9,6 +9,7 @@ export const map = {
   deals: '{{count}} fırsat',
   cafesHere: 'Burada {{count}} kafe var',
   cannotDraw: 'Harita bu tarayıcıda çizilemedi.',
+  notLoaded: 'Harita yüklenemedi. Yeniden deneniyor…',
   cityCredit: 'IP Geolocation by DB-IP',
 };
 
