@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '../../rules/photos.js';
 import { importMap } from '../../server/importing/importMap.js';
+import { mapFile, street } from '../../server/importing/testing/files.js';
 import { applicationBody, plainImage } from '../../server/testing/owners.js';
 import { MODA } from '../../server/testing/seeds.js';
 import { expectNoSeriousAxeFindings } from '../support/accessibility.js';
@@ -100,21 +101,16 @@ test('a rejection needs a reason, and the applicant applies again from a filled-
   expect((await me(server, user)).application.cafeDraft).toMatchObject({ ...MODA, phone: '+902163450000' });
 });
 
-test('a street that is found places the pin and starts the address', async ({ server, openAs }, testInfo) => {
-  const street = {
-    type: 'Feature',
-    properties: { highway: 'residential', name: 'Bahariye Caddesi' },
-    geometry: {
-      type: 'LineString',
-      coordinates: [
-        [29.028, 40.987],
-        [29.03, 40.989],
-      ],
-    },
-  };
-  const mapFile = testInfo.outputPath('map.geojson');
-  await writeFile(mapFile, JSON.stringify({ type: 'FeatureCollection', features: [street] }));
-  await importMap(server.db, mapFile, {});
+test('a street that is found places the pin and starts the address', async ({ server, openAs }) => {
+  await importMap(
+    server.db,
+    mapFile([
+      street('Bahariye Caddesi', [
+        [42, 22],
+        [210, 245],
+      ]),
+    ]),
+  );
   const page = await openAs(await server.addUser(), '/app/business', { at: null });
   await fillIn(page, { 'Search for your street': 'bahariye cad. no:7' });
   await page.getByRole('button', { name: 'Bahariye Caddesi' }).click();
