@@ -170,3 +170,22 @@ test('a code turns to Redeemed by itself, also after a dropped connection', asyn
   await redeem(second.value);
   await expect(page.getByRole('alert').filter({ hasText: 'Redeemed' })).toBeVisible();
 });
+
+test("after losing the socket's script to a bad connection, codes go live by themselves", async ({
+  server,
+  openApp,
+}) => {
+  const { open, claim } = await customerScene(server, openApp);
+  const socket = socketSwitch();
+  let lostCount = 0;
+  const loseOnce = (route) => route.abort().then(() => (lostCount += 1));
+  const page = await open('/app/favourites', {
+    prepare: (page) =>
+      Promise.all([socket.prepare(page), page.route(/socket-\w{32}\.js/, loseOnce, { times: 1 })]),
+  });
+  await socket.greeted;
+  expect(lostCount).toBe(1);
+
+  await claim();
+  await expect(tab(page, 'Profile')).toHaveAccessibleName('Profile, 1 open code');
+});
